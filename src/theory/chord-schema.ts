@@ -1,0 +1,17 @@
+import * as v from 'valibot';
+import { createIntegerSchema } from '../base/integer-schema';
+import { CHORD_QUALITY_IDS } from './chord-qualities';
+import type { ChordSpecification } from './chords';
+import { DEGREES, SCALE_IDS } from './scales';
+import { MAX_INVERSION, VOICINGS } from './voicing';
+
+/** Validates a chord that comes from storage or from the network. */
+export const chordSpecificationSchema: v.GenericSchema<ChordSpecification> = v.object({
+  key: createIntegerSchema(0, 11),
+  scale: v.picklist(SCALE_IDS),
+  degree: v.picklist(DEGREES),
+  quality: v.picklist(CHORD_QUALITY_IDS),
+  octave: createIntegerSchema(0, 7),
+  inversion: createIntegerSchema(0, MAX_INVERSION),
+  voicing: v.picklist(VOICINGS),
+});

@@ -1,0 +1,5 @@
+/** How far ahead patterns reach the audio clock; JavaScript can block for almost this long. */
+export const LOOK_AHEAD_MS = 500;
+
+/** How often a running pattern refills its look-ahead. */
+export const REFILL_INTERVAL_MS = 25;

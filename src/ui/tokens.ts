@@ -1,0 +1,48 @@
+import type { Degree } from '../theory/scales';
+
+export const colors = {
+  background: '#0d0e12',
+  panel: '#14151b',
+  surface: '#1b1d24',
+  raised: '#2a2d37',
+  text: '#f4f2ee',
+  secondaryText: '#a3a6b4',
+  /** Labels on `text`-coloured and vivid backgrounds. */
+  inverseText: '#0d0e12',
+  recording: '#d92d3a',
+} as const;
+
+export interface DegreePalette {
+  vivid: string;
+  middle: string;
+  tint: string;
+}
+
+const DEGREE_PALETTES: Record<Degree, DegreePalette> = {
+  1: { vivid: '#ff6362', middle: '#6e3331', tint: '#36201e' },
+  2: { vivid: '#ff9c47', middle: '#693a10', tint: '#332215' },
+  3: { vivid: '#f7d644', middle: '#554700', tint: '#2b2612' },
+  4: { vivid: '#56dc85', middle: '#1c5430', tint: '#192b1e' },
+  5: { vivid: '#3fc0f2', middle: '#004f69', tint: '#122a34' },
+  6: { vivid: '#9e8afa', middle: '#483f72', tint: '#262336' },
+  7: { vivid: '#f784c8', middle: '#673352', tint: '#331f2a' },
+};
+
+/** A hue between those of degrees 4 and 5, as the blue note's pitch is. */
+const BLUE_NOTE_PALETTE: DegreePalette = { vivid: '#a8f0e6', middle: '#2c5551', tint: '#1a2b2a' };
+
+export function getDegreePalette(degree: Degree, isBlueNote = false): DegreePalette {
+  return isBlueNote ? BLUE_NOTE_PALETTE : DEGREE_PALETTES[degree];
+}
+
+export const fonts = {
+  regular: 'Figtree_500Medium',
+  bold: 'Figtree_700Bold',
+  numeral: 'Fraunces_600SemiBold',
+} as const;
+
+export const spacing = { hairline: 2, small: 6, medium: 8, large: 14, section: 22 } as const;
+
+export const radii = { small: 12, medium: 14, large: 18 } as const;
+
+export const MIN_TOUCH_TARGET = 44;
