@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('../scripts/metro/create-metro-config');
+
+module.exports = createMetroConfig(__dirname);
