@@ -10,6 +10,14 @@ export const colors = {
   /** Labels on `text`-coloured and vivid backgrounds. */
   inverseText: '#0d0e12',
   recording: '#d92d3a',
+  /** The outline of a field and the track of a control: 3:1 against `surface`. */
+  border: '#6b6f80',
+  success: '#56dc85',
+  warning: '#f7d644',
+  /** Error text and icons. A destructive button's background is `recording`. */
+  danger: '#ff8583',
+  focus: '#3fc0f2',
+  scrim: 'rgba(0, 0, 0, 0.6)',
 } as const;
 
 export interface DegreePalette {
@@ -39,6 +47,8 @@ export const fonts = {
   regular: 'Figtree_500Medium',
   bold: 'Figtree_700Bold',
   numeral: 'Fraunces_600SemiBold',
+  /** Only ♭ and ♯, which the other fonts lack. */
+  accidentals: 'Accidentals',
 } as const;
 
 export const spacing = { hairline: 2, small: 6, medium: 8, large: 14, section: 22 } as const;
