@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { createIntegerSchema } from '../base/integer-schema';
 import { CHORD_QUALITY_IDS } from './chord-qualities';
-import type { ChordSpecification } from './chords';
+import { MAX_CHORD_OCTAVE, type ChordSpecification } from './chords';
 import { DEGREES, SCALE_IDS } from './scales';
 import { MAX_INVERSION, VOICINGS } from './voicing';
 
@@ -11,7 +11,7 @@ export const chordSpecificationSchema: v.GenericSchema<ChordSpecification> = v.o
   scale: v.picklist(SCALE_IDS),
   degree: v.picklist(DEGREES),
   quality: v.picklist(CHORD_QUALITY_IDS),
-  octave: createIntegerSchema(0, 7),
+  octave: createIntegerSchema(0, MAX_CHORD_OCTAVE),
   inversion: createIntegerSchema(0, MAX_INVERSION),
   voicing: v.picklist(VOICINGS),
 });

@@ -7,11 +7,14 @@ import {
   getParentTonality,
   getScaleTones,
   getTonicNote,
+  MAJOR_SCALE_STEPS,
   type Degree,
   type ScaleTone,
   type Tonality,
 } from './scales';
 import { arrangeTones, type Voicing } from './voicing';
+
+export const MAX_CHORD_OCTAVE = 7;
 
 /** Everything that determines a chord's notes and name. Recordings and jam packets carry it. */
 export interface ChordSpecification extends Tonality {
@@ -52,7 +55,6 @@ export interface Chord {
 }
 
 const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII'];
-const MAJOR_SCALE_STEPS = [0, 2, 4, 5, 7, 9, 11];
 
 export function buildChord(specification: ChordSpecification): Chord {
   const { key, octave, degree, inversion, voicing } = specification;

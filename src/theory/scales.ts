@@ -15,6 +15,9 @@ export type ScaleId = (typeof SCALE_IDS)[number];
 export const DEGREES = [1, 2, 3, 4, 5, 6, 7] as const;
 export type Degree = (typeof DEGREES)[number];
 
+/** Semitones above the tonic for each degree: the reference for the flats in ♭3 and ♭VII. */
+export const MAJOR_SCALE_STEPS = [0, 2, 4, 5, 7, 9, 11] as const;
+
 export interface Tonality {
   /** Pitch class of the tonic: 0 (C) to 11 (B). */
   key: number;
