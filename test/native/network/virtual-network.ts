@@ -1,0 +1,54 @@
+import { createNetworkNamespace, type NetworkNamespace } from './network-namespace';
+
+export interface VirtualHost extends NetworkNamespace {
+  ipv4Address: string;
+  /** With the zone `%eth0`, which is the interface's name on every host. */
+  linkLocalAddress: string;
+}
+
+export interface VirtualNetwork {
+  addHost: () => Promise<VirtualHost>;
+  /** Kills every process on every host. */
+  destroy: () => Promise<void>;
+}
+
+function runIpCommands(namespace: NetworkNamespace, commands: string[]): Promise<string> {
+  return namespace.runCommand('sh', '-ec', commands.map((command) => `ip ${command}`).join('\n'));
+}
+
+/** A local network of namespaces around a bridge, with no link to the machine's own network. */
+export async function createVirtualNetwork(): Promise<VirtualNetwork> {
+  const bridge = await createNetworkNamespace();
+  const namespaces = [bridge];
+  await runIpCommands(bridge, ['link add br0 type bridge mcast_snooping 0', 'link set br0 up']);
+
+  return {
+    async addHost() {
+      const host = await createNetworkNamespace();
+      const hostNumber = namespaces.push(host);
+      const ipv4Address = `10.77.0.${hostNumber}`;
+      const linkLocalAddress = `fe80::${hostNumber}`;
+      await runIpCommands(bridge, [
+        `link add port${hostNumber} type veth peer name eth0 netns ${host.processId}`,
+        `link set port${hostNumber} master br0 up`,
+      ]);
+      await runIpCommands(host, [
+        'link set eth0 addrgenmode none',
+        `address add ${ipv4Address}/24 dev eth0`,
+        `address add ${linkLocalAddress}/64 dev eth0 nodad`,
+        'link set eth0 up',
+        'route add 224.0.0.0/4 dev eth0',
+      ]);
+      // The kernel reports the carrier up to a second later, and Node lists no address before that.
+      await host.runCommand(
+        'sh',
+        '-c',
+        'until ip link show eth0 | grep -q "state UP"; do sleep 0.05; done',
+      );
+      return { ...host, ipv4Address, linkLocalAddress: `${linkLocalAddress}%eth0` };
+    },
+    async destroy() {
+      await Promise.all(namespaces.map((namespace) => namespace.destroy()));
+    },
+  };
+}
