@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { REPOSITORY_ROOT, spawnExpo } from '../../scripts/expo/expo-process';
+import { spawnExpo } from '../../scripts/expo/expo-process';
+import { REPOSITORY_ROOT } from '../../scripts/repository-root';
 import { getSourceFingerprint } from './source-fingerprint';
 
 const DESKTOP_DIRECTORY = path.join(REPOSITORY_ROOT, 'desktop');

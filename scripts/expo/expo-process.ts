@@ -1,7 +1,4 @@
 import { type ChildProcess, spawn, type StdioOptions } from 'node:child_process';
-import path from 'node:path';
-
-export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 
 /** Keeps the Expo CLI from contacting Expo's servers and from advertising itself over mDNS. */
 const OFFLINE_ENVIRONMENT = {
