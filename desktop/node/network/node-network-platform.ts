@@ -16,7 +16,7 @@ export function createNodeNetworkPlatform(clock: Clock): NetworkPlatform {
   return {
     openSocket: (port, handlers) => openNodeSocket(clock, port, handlers),
     discovery: {
-      advertiseService,
+      advertiseService: (service, onError) => advertiseService(clock, service, onError),
       browseServices: (type, onServices, onError) =>
         browseServices(clock, type, onServices, onError),
     },
