@@ -1,0 +1,77 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './text';
+import { colors, radii, spacing } from './tokens';
+import { Touchable } from './touchable';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  accessibilityLabel?: string;
+  /** Drawn above the label. */
+  icon?: LucideIcon;
+}
+
+interface SegmentedControlProps<Value> {
+  accessibilityLabel: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Each option's testID is `<testIDPrefix>-<value>`. */
+  testIDPrefix: string;
+}
+
+/** Picks one of a few options. They wrap to further rows when large text needs the width. */
+export function SegmentedControl<Value extends string | number>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+  testIDPrefix,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? colors.inverseText : colors.text;
+        return (
+          <Touchable
+            key={option.value}
+            testID={`${testIDPrefix}-${option.value}`}
+            role="radio"
+            accessibilityLabel={option.accessibilityLabel ?? option.label}
+            isChecked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            {option.icon && <option.icon aria-hidden size={20} color={color} />}
+            <Text variant="label" color={color}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: spacing.hairline,
+    borderRadius: radii.medium,
+    backgroundColor: colors.surface,
+  },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.hairline,
+    padding: spacing.medium,
+    borderRadius: radii.small,
+    backgroundColor: colors.surface,
+  },
+  selectedSegment: { backgroundColor: colors.text },
+});

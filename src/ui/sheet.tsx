@@ -1,0 +1,172 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import Animated, { Easing, FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './icon-button';
+import { useEscapeKey } from './key-bindings';
+import { getSheetWidth, isWideWindow } from './sheet-layout';
+import { returnToPlay, useSheetNavigation, type SheetNavigation } from './sheet-navigation';
+import { Text } from './text';
+import { colors, spacing } from './tokens';
+
+interface SheetProps {
+  title: string;
+  /** `IconButton`s, shown before the close button. */
+  headerActions?: ReactNode;
+  /** Pass `false` when the content is a list that scrolls itself, and give it `useSheetContentStyle`. */
+  isScrollable?: boolean;
+  testID?: string;
+  children: ReactNode;
+}
+
+// It rises rather than moving sideways: in a browser, a slider reads its x position once, on mount.
+const SLIDE_IN = FadeInDown.duration(200).easing(Easing.ease);
+const SHORT_WINDOW_HEIGHT = 480;
+
+/** The frame of every screen but Play: full-screen, or a panel beside Play in a wide window. */
+export function Sheet({
+  title,
+  headerActions,
+  isScrollable = true,
+  testID,
+  children,
+}: SheetProps): ReactElement {
+  const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const navigation = useSheetNavigation();
+  const panelRef = useRef<View>(null);
+  const isSidePanel = isWideWindow(windowSize);
+  const headerPadding = windowSize.height < SHORT_WINDOW_HEIGHT ? spacing.medium : spacing.large;
+
+  useEscapeKey(navigation.goBack);
+  useEffect(() => {
+    // In a browser, the next Tab then reaches the sheet's first control.
+    if (typeof document !== 'undefined') panelRef.current?.focus();
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <Animated.View
+      entering={navigation.hasParentSheet || navigation.isReturning ? undefined : SLIDE_IN}
+      style={[
+        styles.sheet,
+        isSidePanel && styles.sidePanel,
+        { width: getSheetWidth(windowSize, insets) },
+      ]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View
+          ref={panelRef}
+          testID={testID}
+          role="dialog"
+          aria-label={title}
+          tabIndex={-1}
+          onAccessibilityEscape={navigation.goBack}
+          style={[
+            styles.panel,
+            {
+              paddingTop: insets.top,
+              paddingRight: insets.right,
+              paddingLeft: isSidePanel ? 0 : insets.left,
+            },
+          ]}
+        >
+          <View style={[styles.header, { paddingVertical: headerPadding }]}>
+            {navigation.hasParentSheet && (
+              <IconButton
+                testID="back-button"
+                accessibilityLabel="Back"
+                icon={ChevronLeft}
+                onPress={navigation.goBack}
+              />
+            )}
+            <Text role="heading" variant="title" maxFontSizeMultiplier={1.2} style={styles.fill}>
+              {title}
+            </Text>
+            {headerActions}
+            <IconButton
+              testID="close-button"
+              accessibilityLabel="Close"
+              icon={X}
+              onPress={returnToPlay}
+            />
+          </View>
+          {isScrollable ? (
+            <SheetScrollView navigation={navigation}>{children}</SheetScrollView>
+          ) : (
+            children
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+/** Returns the `contentContainerStyle` that aligns a list with the header and clears the home bar. */
+export function useSheetContentStyle(): ViewStyle {
+  const insets = useSafeAreaInsets();
+  return {
+    flexGrow: 1,
+    paddingHorizontal: spacing.large,
+    paddingBottom: insets.bottom + spacing.section,
+  };
+}
+
+function SheetScrollView({
+  navigation,
+  children,
+}: {
+  navigation: SheetNavigation;
+  children: ReactNode;
+}): ReactElement {
+  const { initialScrollOffset, saveScrollOffset } = navigation;
+  const contentStyle = useSheetContentStyle();
+  const scrollViewRef = useRef<ScrollView>(null);
+  // A browser ignores `contentOffset`.
+  useLayoutEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: initialScrollOffset, animated: false });
+  }, [initialScrollOffset]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      contentOffset={{ x: 0, y: initialScrollOffset }}
+      onScroll={({ nativeEvent }) => saveScrollOffset(nativeEvent.contentOffset.y)}
+      scrollEventThrottle={50}
+      keyboardShouldPersistTaps="handled"
+      indicatorStyle="white"
+      tabIndex={0}
+      contentContainerStyle={[contentStyle, styles.sections]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { position: 'absolute', top: 0, right: 0, bottom: 0, backgroundColor: colors.background },
+  sidePanel: {
+    borderLeftWidth: 1,
+    borderColor: colors.raised,
+    boxShadow: `-12px 0 32px ${colors.scrim}`,
+  },
+  fill: { flex: 1 },
+  panel: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.medium,
+    paddingHorizontal: spacing.large,
+  },
+  sections: { gap: spacing.section },
+});
