@@ -2,12 +2,7 @@ import { Interval } from 'tonal';
 import { getElement } from '../base/get-element';
 import { formatInversion } from './chord-function';
 import { CHORD_QUALITIES, type ChordQuality } from './chord-qualities';
-import { formatNoteName } from './note-names';
-
-interface SpelledNote {
-  note: number;
-  name: string;
-}
+import { formatNoteName, type SpelledNote } from './note-names';
 
 export interface DetectedChord {
   /** "Am7/E". */
@@ -41,9 +36,9 @@ const CHORD_TYPES: readonly ChordType[] = [
   defineChordType('maj9', 'major ninth', '1P 3M 5P 7M 9M'),
   defineChordType('m9', 'minor ninth', '1P 3m 5P 7m 9M'),
   defineChordType('6add9', 'six-nine', '1P 3M 5P 6M 9M'),
-  defineChordType('7(no5)', 'seventh, no 5th', '1P 3M 7m'),
-  defineChordType('maj7(no5)', 'major seventh, no 5th', '1P 3M 7M'),
-  defineChordType('m7(no5)', 'minor seventh, no 5th', '1P 3m 7m'),
+  defineChordType('7(no5)', 'seventh', '1P 3M 7m'),
+  defineChordType('maj7(no5)', 'major seventh', '1P 3M 7M'),
+  defineChordType('m7(no5)', 'minor seventh', '1P 3m 7m'),
 ];
 
 /** A suspended fourth stands for the third. */

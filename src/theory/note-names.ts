@@ -1,6 +1,13 @@
 import { Note } from 'tonal';
 import { getScaleName, getTonicName, type Tonality } from './scales';
 
+export interface SpelledNote {
+  /** MIDI note. */
+  note: number;
+  /** Spelled pitch class in ASCII. */
+  name: string;
+}
+
 /** "Bb" becomes "B♭", and "F##" becomes "F♯♯". */
 export function formatNoteName(name: string): string {
   return name.slice(0, 1) + name.slice(1).replaceAll('b', '♭').replaceAll('#', '♯');

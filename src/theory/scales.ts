@@ -33,6 +33,13 @@ export interface ScaleTone {
   isBlueNote: boolean;
 }
 
+/** A chord tone or a scale tone. */
+export interface DegreeTone {
+  name: string;
+  degree: Degree;
+  isBlueNote?: boolean;
+}
+
 interface ScaleDefinition {
   name: string;
   /** Intervals above the tonic in tonal's notation, space-separated. */
