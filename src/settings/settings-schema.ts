@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { createIntegerSchema } from '../base/integer-schema';
 import { ARPEGGIO_PATTERNS, ARPEGGIO_RATES } from '../theory/arpeggio-patterns';
+import { NOTE_LABEL_STYLES } from '../theory/note-labels';
 import { SCALE_IDS } from '../theory/scales';
 import { MAX_INVERSION, VOICINGS } from '../theory/voicing';
 
@@ -11,7 +12,6 @@ export const MAX_OCTAVE = 6;
 
 export const CONNECTION_MODES = ['off', 'midi', 'join', 'host'] as const;
 export const LATENCY_MODES = ['low', 'normal'] as const;
-export const NOTE_LABEL_STYLES = ['letters', 'degrees', 'solfege', 'none'] as const;
 
 /** SQLite stores a boolean as 0 or 1. */
 const booleanSchema = v.union([
@@ -56,7 +56,6 @@ const settingsSchema = v.object({
 export type Settings = v.InferOutput<typeof settingsSchema>;
 export type ConnectionMode = Settings['connectionMode'];
 export type LatencyMode = Settings['latencyMode'];
-export type NoteLabelStyle = Settings['noteLabels'];
 
 export function parseSettings(storedValues: object): Settings {
   return v.parse(settingsSchema, storedValues);

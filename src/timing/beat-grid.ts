@@ -37,6 +37,15 @@ export function getTimeAtBeat(timeline: BeatTimeline, beat: number): number {
   return timeline.originMs + beat * getBeatDurationMs(timeline.tempoBpm);
 }
 
+/** Returns the index of the first grid line at or after `timeMs`; line 0 is beat 0. */
+export function getNextStepIndex(
+  timeline: BeatTimeline,
+  stepsPerBeat: number,
+  timeMs: number,
+): number {
+  return Math.ceil(getBeatAtTime(timeline, timeMs) * stepsPerBeat);
+}
+
 /** Returns a timeline at `tempoBpm` that has the same beat position as `timeline` at `timeMs`. */
 export function changeTempo(
   timeline: BeatTimeline,

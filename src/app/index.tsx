@@ -1,0 +1,4 @@
+/** The root layout always shows Play, so its own route adds no sheet. */
+export default function PlayRoute(): null {
+  return null;
+}

@@ -1,0 +1,117 @@
+import { proxy, ref } from 'valtio/vanilla';
+import { LOCAL_CHANNEL, type NoteIdentity } from '../midi/events';
+import { hasSettingChanged } from '../settings/settings-store';
+import { getStripCells, type StripCell } from '../theory/strip-cells';
+import type { InputId, InstrumentContext } from './instrument-context';
+import { createLocalNote, sendNoteOff, sendNoteOn } from './local-notes';
+
+export interface StripPosition {
+  cellIndex: number;
+  /** 0..127. */
+  modulation: number;
+}
+
+export interface StripState {
+  cells: readonly StripCell[];
+  /** Ascending. */
+  heldCellIndices: readonly number[];
+}
+
+export interface Strip {
+  /** A valtio proxy. Modulation is not part of it, so a change of modulation renders nothing. */
+  state: Readonly<StripState>;
+  /** A `cellIndex` beyond the strip is ignored. */
+  pressCell: (inputId: InputId, position: StripPosition, velocity: number) => void;
+  /** Ignored for an input that holds no cell. */
+  moveInput: (inputId: InputId, position: StripPosition) => void;
+  releaseInput: (inputId: InputId) => void;
+  releaseAll: () => void;
+}
+
+export function createStrip(context: InstrumentContext): Strip {
+  const { clock, output, settings } = context;
+  const state = proxy<StripState>({
+    cells: ref(getStripCells(settings.getSettings())),
+    heldCellIndices: ref([]),
+  });
+  const inputs = new Map<InputId, StripPosition & { velocity: number }>();
+  const notesByCellIndex = new Map<number, NoteIdentity>();
+  let modulation = 0;
+
+  function updateModulation(timeMs: number): void {
+    let value = 0;
+    inputs.forEach((input) => (value = Math.max(value, input.modulation)));
+    if (value === modulation) return;
+    modulation = value;
+    output.sendEvent({ type: 'modulation', timeMs, channel: LOCAL_CHANNEL, value });
+  }
+
+  function endNote(cellIndex: number, timeMs: number): void {
+    const note = notesByCellIndex.get(cellIndex);
+    notesByCellIndex.delete(cellIndex);
+    if (note) sendNoteOff(context, note, timeMs);
+  }
+
+  function strikeCell(cellIndex: number, velocity: number, timeMs: number): void {
+    const cell = state.cells[cellIndex];
+    if (!cell) return;
+    endNote(cellIndex, timeMs);
+    const note = createLocalNote(context, 'strip', cell.note, velocity);
+    notesByCellIndex.set(cellIndex, note);
+    sendNoteOn(context, note, timeMs);
+  }
+
+  function endNoteUnlessHeld(cellIndex: number, timeMs: number): void {
+    const isHeld = [...inputs.values()].some((input) => input.cellIndex === cellIndex);
+    if (!isHeld) endNote(cellIndex, timeMs);
+  }
+
+  function publishHeldCells(): void {
+    state.heldCellIndices = ref(
+      [...notesByCellIndex.keys()].sort((first, second) => first - second),
+    );
+  }
+
+  function placeInput(inputId: InputId, position: StripPosition, velocity: number): void {
+    const timeMs = clock.getTimeMs();
+    const previousCellIndex = inputs.get(inputId)?.cellIndex;
+    inputs.set(inputId, { ...position, velocity });
+    updateModulation(timeMs);
+    if (position.cellIndex === previousCellIndex) return;
+
+    strikeCell(position.cellIndex, velocity, timeMs);
+    if (previousCellIndex !== undefined) endNoteUnlessHeld(previousCellIndex, timeMs);
+    publishHeldCells();
+  }
+
+  function releaseInput(inputId: InputId): void {
+    const input = inputs.get(inputId);
+    if (!input) return;
+    const timeMs = clock.getTimeMs();
+    inputs.delete(inputId);
+    endNoteUnlessHeld(input.cellIndex, timeMs);
+    updateModulation(timeMs);
+    publishHeldCells();
+  }
+
+  function releaseAll(): void {
+    [...inputs.keys()].forEach(releaseInput);
+  }
+
+  settings.subscribe((change) => {
+    if (!hasSettingChanged(change, ['key', 'scale', 'octave', 'stripOctaveCount'])) return;
+    releaseAll();
+    state.cells = ref(getStripCells(change.current));
+  });
+
+  return {
+    state,
+    pressCell: placeInput,
+    moveInput(inputId, position) {
+      const input = inputs.get(inputId);
+      if (input) placeInput(inputId, position, input.velocity);
+    },
+    releaseInput,
+    releaseAll,
+  };
+}

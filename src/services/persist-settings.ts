@@ -1,0 +1,94 @@
+import type { Notifier } from '../notifications/notifier';
+import type { ChordQualityStore } from '../settings/chord-quality-store';
+import type { Settings } from '../settings/settings-schema';
+import type { SettingsStore } from '../settings/settings-store';
+import {
+  readChordPadStates,
+  readSettings,
+  writeChordPadStates,
+  writeSettings,
+} from '../storage/settings-repository';
+import type { Storage } from '../storage/storage';
+import type { ScaleId } from '../theory/scales';
+
+interface SettingsPersistenceOptions {
+  storage: Storage;
+  settings: SettingsStore;
+  chordQualities: ChordQualityStore;
+  notifier: Notifier;
+}
+
+/**
+ * Restores the stored settings and chord qualities, then saves each change at once. A change that
+ * could not be saved is written with the next one. Resolves when the restore has ended.
+ */
+export async function persistSettings({
+  storage,
+  settings,
+  chordQualities,
+  notifier,
+}: SettingsPersistenceOptions): Promise<void> {
+  let unsavedSettings: Partial<Settings> = {};
+  let unsavedScales = new Set<ScaleId>();
+  let isSaving = false;
+  let isFailureReported = false;
+
+  function reportFailure(message: string, detail: string): void {
+    if (!isFailureReported) notifier.showNotification({ kind: 'error', message, detail });
+    isFailureReported = true;
+  }
+
+  async function saveChanges(): Promise<void> {
+    if (isSaving) return;
+    isSaving = true;
+    try {
+      // A slider changes faster than SQLite commits, so this repeats until nothing changed meanwhile.
+      while (Object.keys(unsavedSettings).length + unsavedScales.size > 0) {
+        const [savedSettings, savedScales] = [unsavedSettings, unsavedScales];
+        await storage.runTransaction(async (database) => {
+          await writeSettings(database, savedSettings);
+          for (const scale of savedScales) {
+            await writeChordPadStates(database, scale, chordQualities.getPadStates(scale));
+          }
+        });
+        if (unsavedSettings === savedSettings) unsavedSettings = {};
+        if (unsavedScales === savedScales) unsavedScales = new Set();
+      }
+      isFailureReported = false;
+    } catch {
+      reportFailure(
+        'Your settings couldn’t be saved.',
+        'They last until you close the app. Check that there is free space.',
+      );
+    } finally {
+      isSaving = false;
+    }
+  }
+
+  settings.subscribeToUpdates((changes) => {
+    unsavedSettings = { ...unsavedSettings, ...changes };
+    void saveChanges();
+  });
+  chordQualities.subscribeToUpdates((scale) => {
+    unsavedScales = new Set([...unsavedScales, scale]);
+    void saveChanges();
+  });
+
+  try {
+    await storage.runTransaction(async (database) => {
+      const storedSettings = await readSettings(database);
+      const storedPadStates = await readChordPadStates(database);
+      // What the user changed while the database was opening is newer than what it holds.
+      settings.restoreSettings({ ...storedSettings, ...unsavedSettings });
+      chordQualities.restorePadStates([
+        ...storedPadStates.filter((pad) => !unsavedScales.has(pad.scale)),
+        ...[...unsavedScales].flatMap(chordQualities.getPadStates),
+      ]);
+    });
+  } catch {
+    reportFailure(
+      'Your saved settings and recordings couldn’t be opened.',
+      'Nothing was deleted, and you can still play.',
+    );
+  }
+}

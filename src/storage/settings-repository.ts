@@ -1,0 +1,47 @@
+import * as v from 'valibot';
+import type { ChordPadState } from '../settings/chord-quality-store';
+import { parseSettings, type Settings } from '../settings/settings-schema';
+import { CHORD_QUALITY_IDS } from '../theory/chord-qualities';
+import { DEGREES, SCALE_IDS, type ScaleId } from '../theory/scales';
+import type { Database } from './database';
+
+const chordPadStateSchema = v.object({
+  scale: v.picklist(SCALE_IDS),
+  degree: v.picklist(DEGREES),
+  quality: v.picklist(CHORD_QUALITY_IDS),
+});
+
+export async function readSettings(database: Database): Promise<Settings> {
+  const [row] = await database.executeQuery('SELECT * FROM settings');
+  return parseSettings(row ?? {});
+}
+
+export async function writeSettings(database: Database, changes: Partial<Settings>): Promise<void> {
+  const entries = Object.entries(changes);
+  if (entries.length === 0) return;
+  // The column names are keys of `Settings`, never user text.
+  await database.executeQuery(
+    `UPDATE settings SET ${entries.map(([name]) => `${name} = ?`).join(', ')}`,
+    entries.map(([, value]) => (typeof value === 'boolean' ? Number(value) : value)),
+  );
+}
+
+/** An invalid row is left out, so its pad has the default quality. */
+export async function readChordPadStates(database: Database): Promise<ChordPadState[]> {
+  const rows = await database.executeQuery('SELECT scale, degree, quality FROM chordPadStates');
+  return rows.filter((row) => v.is(chordPadStateSchema, row));
+}
+
+export async function writeChordPadStates(
+  database: Database,
+  scale: ScaleId,
+  padStates: readonly ChordPadState[],
+): Promise<void> {
+  await database.executeQuery('DELETE FROM chordPadStates WHERE scale = ?', [scale]);
+  for (const { degree, quality } of padStates) {
+    await database.executeQuery(
+      'INSERT INTO chordPadStates (scale, degree, quality) VALUES (?, ?, ?)',
+      [scale, degree, quality],
+    );
+  }
+}

@@ -1,0 +1,61 @@
+import type { AppState } from '../../src/base/app-state';
+import { createEmitter } from '../../src/base/emitter';
+import type { ExportedFile } from '../../src/base/file-exporter';
+import { PENDING_ADAPTER } from '../../src/services/pending-adapters';
+import type { Platform } from '../../src/services/platform';
+import { createFakeClock, type FakeClock } from './fake-clock';
+import { openMemoryDatabase } from './memory-database';
+import { createMemoryNetwork } from './memory-network';
+import { createSeededRandom } from './seeded-random';
+
+export type FakePlatformOverrides = Partial<Omit<Platform, 'clock' | 'audio'>> & {
+  clock?: FakeClock;
+};
+
+let uuidCount = 0;
+
+/** A phone in virtual time, with a real SQLite database in memory. */
+export async function createFakePlatform({
+  clock = createFakeClock(1000),
+  ...overrides
+}: FakePlatformOverrides = {}) {
+  const appStates = createEmitter<AppState>();
+  const database = await openMemoryDatabase();
+  const audio = PENDING_ADAPTER;
+  const memoryNetwork = createMemoryNetwork(clock);
+  const networkDevice = memoryNetwork.addDevice('192.168.1.10');
+  const exportedFiles: ExportedFile[] = [];
+  const counters = { hapticTickCount: 0, wakeLockCount: 0 };
+
+  const platform: Platform = {
+    clock,
+    random: createSeededRandom(1),
+    createUuid: () => `00000000-0000-4000-8000-${String(++uuidCount).padStart(12, '0')}`,
+    audio,
+    network: networkDevice,
+    openDatabase: async () => database,
+    exportFile: async (file) => void exportedFiles.push(file),
+    subscribeToAppState: appStates.subscribe,
+    acquireWakeLock() {
+      counters.wakeLockCount += 1;
+      return () => void (counters.wakeLockCount -= 1);
+    },
+    playHapticTick: () => void (counters.hapticTickCount += 1),
+    keyboard: null,
+    pointerEventFamily: 'touch',
+    canHostJam: false,
+    ...overrides,
+  };
+
+  return {
+    platform,
+    clock,
+    audio,
+    database,
+    memoryNetwork,
+    networkDevice,
+    exportedFiles,
+    counters,
+    setAppState: appStates.emit,
+  };
+}
