@@ -1,0 +1,151 @@
+import { proxy } from 'valtio/vanilla';
+import { createEmitter } from '../base/emitter';
+import type { Notifier } from '../notifications/notifier';
+import type { LatencyMode } from '../settings/settings-schema';
+import type { Clock } from '../timing/clock';
+import type { AudioGraph } from './audio-graph';
+import { createAudioOutput } from './audio-output';
+import type { AudioPlatform, OutputEvent } from './audio-platform';
+import { createPresetCache } from './preset-cache';
+import { createSampler, type Sampler } from './sampler';
+import type { SoundEngine, SoundEngineState } from './sound-engine';
+import { createWaitingNotes, type WaitingNotes } from './waiting-notes';
+
+export interface SoundEngineDependencies {
+  platform: AudioPlatform;
+  clock: Clock;
+  notifier: Notifier;
+  latencyMode: LatencyMode;
+}
+
+export function createSoundEngine(dependencies: SoundEngineDependencies): SoundEngine {
+  const { platform, clock, notifier } = dependencies;
+  const state = proxy<SoundEngineState>({ loadingPrograms: [], hasBankFailed: false });
+  const interruptions = createEmitter();
+  const waitingNotes = createWaitingNotes(clock);
+  const modulationByChannel = new Map<number, number>();
+  let { latencyMode } = dependencies;
+  let sampler: Sampler | null = null;
+  let playerCount = 1;
+  let isInBackground = false;
+  let isInterrupted = false;
+  let hasReportedOutputError = false;
+
+  const presets = createPresetCache({
+    reader: platform.soundBank,
+    state,
+    reportFailure(error) {
+      console.warn('Reading the sound bank failed', error);
+      notifier.showNotification({
+        kind: 'error',
+        message: 'The instrument sounds could not be loaded.',
+        detail: 'You can keep playing with a simple tone.',
+      });
+    },
+  });
+
+  function handleOutputRunning(graph: AudioGraph): void {
+    sampler ??= createSampler({ graph, clock, presets, maxVoiceCount: platform.maxVoiceCount });
+    isInterrupted = false;
+    hasReportedOutputError = false;
+    sampler.resetClockOffset();
+    sampler.setPlayerCount(playerCount);
+    for (const [channel, value] of modulationByChannel) sampler.setModulation(channel, value);
+    waitingNotes.flushTo(sampler);
+  }
+
+  function reportOutputError(error: unknown): void {
+    if (hasReportedOutputError) return;
+    hasReportedOutputError = true;
+    console.warn('The audio output failed', error);
+    notifier.showNotification({
+      kind: 'error',
+      message: 'The sound could not start.',
+      detail: 'End any call, then play a note to try again.',
+    });
+  }
+
+  const output = createAudioOutput({
+    platform,
+    clock,
+    latencyMode,
+    onGraphCreated: presets.setGraph,
+    onRunning: handleOutputRunning,
+    onError: reportOutputError,
+  });
+
+  const getRunningSampler = (): Sampler | null => (output.isRunning() ? sampler : null);
+
+  /** Only what a person plays now ends an interruption: a metronome must not sound over a call. */
+  function getNoteTarget(isPlayedNow: boolean): Sampler | WaitingNotes | null {
+    if (isInBackground) return null;
+    if (isPlayedNow || !isInterrupted) output.resume();
+    return getRunningSampler() ?? waitingNotes;
+  }
+
+  function silenceNotes(): void {
+    waitingNotes.clear();
+    sampler?.abortAll();
+  }
+
+  function handleOutputEvent(event: OutputEvent): void {
+    if (event !== 'interruptionEnded') {
+      silenceNotes();
+      interruptions.emit();
+    }
+    if (event === 'interruptionBegan') {
+      isInterrupted = true;
+      output.suspend();
+    }
+    if (event === 'interruptionEnded') isInterrupted = false;
+    if (!isInterrupted && !isInBackground) output.resume();
+  }
+
+  platform.subscribeToOutputEvents(handleOutputEvent);
+
+  return {
+    state,
+    sendEvent(event) {
+      if (event.type === 'noteOn') {
+        getNoteTarget(true)?.startNote(event);
+      } else if (event.type === 'noteOff') {
+        sampler?.releaseNote(event.noteId);
+        waitingNotes.releaseNote(event.noteId);
+      } else if (event.type === 'modulation') {
+        modulationByChannel.set(event.channel, event.value);
+        getRunningSampler()?.setModulation(event.channel, event.value);
+      }
+    },
+    scheduleNote: (note) =>
+      getNoteTarget(note.startTimeMs <= clock.getTimeMs())?.scheduleNote(note),
+    scheduleClick: (click) => getNoteTarget(false)?.scheduleClick(click),
+    cancelNote(noteId) {
+      sampler?.cancelNote(noteId);
+      waitingNotes.cancelNote(noteId);
+    },
+    retainPrograms: presets.retainPrograms,
+    setPlayerCount(nextPlayerCount) {
+      playerCount = nextPlayerCount;
+      getRunningSampler()?.setPlayerCount(playerCount);
+    },
+    setLatencyMode(nextLatencyMode) {
+      if (nextLatencyMode === latencyMode) return;
+      latencyMode = nextLatencyMode;
+      sampler?.dispose();
+      sampler = null;
+      output.replaceContext(latencyMode);
+    },
+    resumeOutput() {
+      isInBackground = false;
+      // iOS does not always report the end of an interruption.
+      isInterrupted = false;
+      output.resume();
+    },
+    suspendOutput() {
+      isInBackground = true;
+      silenceNotes();
+      output.suspend();
+    },
+    subscribeToInterruptions: interruptions.subscribe,
+  };
+}
