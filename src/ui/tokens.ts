@@ -14,6 +14,7 @@ export const colors = {
   border: '#6b6f80',
   success: '#56dc85',
   warning: '#f7d644',
+  warningTint: '#2b2612',
   /** Error text and icons. A destructive button's background is `recording`. */
   danger: '#ff8583',
   focus: '#3fc0f2',
@@ -56,3 +57,6 @@ export const spacing = { hairline: 2, small: 6, medium: 8, large: 14, section: 2
 export const radii = { small: 12, medium: 14, large: 18 } as const;
 
 export const MIN_TOUCH_TARGET = 44;
+
+/** From this system font scale, grids use fewer columns. */
+export const LARGE_FONT_SCALE = 1.3;

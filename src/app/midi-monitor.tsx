@@ -1,0 +1,1 @@
+export { MidiMonitorScreen as default } from '../screens/midi-monitor/midi-monitor-screen';

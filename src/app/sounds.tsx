@@ -1,0 +1,1 @@
+export { SoundsScreen as default } from '../screens/setup/sounds/sounds-screen';

@@ -1,0 +1,30 @@
+import { createTapTempo } from './tap-tempo';
+
+function tapAt(timesMs) {
+  const tapTempo = createTapTempo();
+  return timesMs.map((timeMs) => tapTempo.addTap(timeMs));
+}
+
+test('gives a tempo from the second tap on', () => {
+  expect(tapAt([0, 600, 1200])).toEqual([null, 100, 100]);
+});
+
+test('averages uneven taps', () => {
+  expect(tapAt([0, 480, 1030, 1500]).at(-1)).toBe(120);
+});
+
+test('follows a new speed after five more taps', () => {
+  expect(tapAt([0, 1000, 2000, 2400, 2800, 3200, 3600, 4000]).at(-1)).toBe(150);
+});
+
+test('starts a new series after a pause of over 2 s', () => {
+  expect(tapAt([0, 500, 2501, 3501])).toEqual([null, 120, null, 60]);
+});
+
+test.each([
+  [0, 240],
+  [100, 240],
+  [1900, 40],
+])('clamps taps %i ms apart to %i BPM', (intervalMs, expectedBpm) => {
+  expect(tapAt([0, intervalMs]).at(-1)).toBe(expectedBpm);
+});
