@@ -5,7 +5,7 @@ import type { Database } from './database';
  * A released entry never changes: a new format is a new entry.
  */
 const MIGRATIONS: readonly string[] = [
-  // A NULL setting means its default.
+  // A NULL setting means its default. A recording with a NULL name is not finished yet.
   `CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     octave INTEGER,
@@ -39,7 +39,34 @@ const MIGRATIONS: readonly string[] = [
     degree INTEGER NOT NULL,
     quality TEXT NOT NULL,
     PRIMARY KEY (scale, degree)
-  );`,
+  );
+  CREATE TABLE recordings (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT,
+    createdAt INTEGER NOT NULL,
+    durationMs INTEGER NOT NULL,
+    tempo INTEGER,
+    instrumentPreset INTEGER,
+    noteCount INTEGER,
+    thumbnail TEXT
+  );
+  CREATE TABLE recordedEvents (
+    recordingId TEXT NOT NULL REFERENCES recordings (id) ON DELETE CASCADE,
+    seq INTEGER NOT NULL,
+    tMs INTEGER NOT NULL CHECK (tMs >= 0),
+    type TEXT NOT NULL,
+    note INTEGER CHECK (note BETWEEN 0 AND 127),
+    value INTEGER CHECK (value BETWEEN 0 AND 127 OR type = 'tempo'),
+    channel INTEGER NOT NULL CHECK (channel BETWEEN 0 AND 15),
+    part TEXT,
+    detail TEXT,
+    PRIMARY KEY (recordingId, seq)
+  ) WITHOUT ROWID;
+  CREATE TABLE counters (
+    name TEXT PRIMARY KEY NOT NULL,
+    value INTEGER NOT NULL
+  );
+  INSERT INTO counters (name, value) VALUES ('sketch', 0);`,
 ];
 
 /** Brings the database to the current format. The caller supplies the transaction. */

@@ -1,0 +1,153 @@
+import { proxy, ref } from 'valtio/vanilla';
+import { parseDisplayName } from '../base/display-name';
+import { getElement } from '../base/get-element';
+import type { Notifier } from '../notifications/notifier';
+import type { Clock } from '../timing/clock';
+import { MAX_RECORDING_NAME_LENGTH, type RecordingSummary, type Take } from './recording';
+import type { RecordingRepository } from './recording-repository';
+import { buildSequence, type Sequence } from './sequence';
+import { createThumbnail } from './thumbnail';
+
+const UNSAVED_NAME = 'Unsaved sketch';
+
+export interface LibraryDependencies {
+  clock: Clock;
+  notifier: Notifier;
+  repository: RecordingRepository;
+}
+
+export interface LibraryState {
+  status: 'loading' | 'ready' | 'failed';
+  /** Newest first, as is `unsavedRecordings`. Each change replaces the array. */
+  recordings: readonly RecordingSummary[];
+  /** The recordings whose save failed. They are in memory only. */
+  unsavedRecordings: readonly RecordingSummary[];
+}
+
+/** The user's recordings. Except for `loadSequence`, a failure is reported and does not reject. */
+export interface RecordingLibrary {
+  /** A valtio proxy. */
+  state: Readonly<LibraryState>;
+  loadRecordings: () => Promise<void>;
+  /** `describeSuccess` words the notification, given the recording's name. */
+  saveTake: (take: Take, describeSuccess?: (name: string) => string) => Promise<void>;
+  retrySave: (recordingId: string) => Promise<void>;
+  loadSequence: (recordingId: string) => Promise<Sequence>;
+  /** Resolves to the message to show beside the field, or to `null` once the name is stored. */
+  renameRecording: (recordingId: string, input: string) => Promise<string | null>;
+  deleteRecording: (recordingId: string) => Promise<void>;
+}
+
+export function createRecordingLibrary(dependencies: LibraryDependencies): RecordingLibrary {
+  const { clock, notifier, repository } = dependencies;
+  const state = proxy<LibraryState>({
+    status: 'loading',
+    recordings: ref([]),
+    unsavedRecordings: ref([]),
+  });
+  const unsavedTakes = new Map<string, Take>();
+  const savingIds = new Set<string>();
+
+  function removeFromLists(recordingId: string): void {
+    unsavedTakes.delete(recordingId);
+    state.recordings = ref(state.recordings.filter(({ id }) => id !== recordingId));
+    state.unsavedRecordings = ref(state.unsavedRecordings.filter(({ id }) => id !== recordingId));
+  }
+
+  function addToList(list: 'recordings' | 'unsavedRecordings', summary: RecordingSummary): void {
+    removeFromLists(summary.id);
+    const summaries = [summary, ...state[list]];
+    state[list] = ref(summaries.sort((a, b) => b.createdAtEpochMs - a.createdAtEpochMs));
+  }
+
+  async function saveTake(
+    take: Take,
+    describeSuccess = (name: string) => `Saved “${name}”.`,
+  ): Promise<void> {
+    if (savingIds.has(take.id)) return;
+    savingIds.add(take.id);
+    try {
+      // The events go first: from then on, a recording survives the end of the process.
+      await repository.appendEvents(take, take.events.at(-1)?.timeMs ?? 0);
+      const summary = await summarizeTake(clock, take);
+      const name = await repository.completeRecording(summary);
+      addToList('recordings', { ...summary, name });
+      notifier.showNotification({ kind: 'success', message: describeSuccess(name) });
+    } catch {
+      addToList('unsavedRecordings', await summarizeTake(clock, take));
+      unsavedTakes.set(take.id, take);
+      notifier.showNotification({
+        kind: 'error',
+        message: 'Couldn’t save the recording.',
+        detail: 'Storage may be full. Try again or export it from Recordings.',
+      });
+    } finally {
+      savingIds.delete(take.id);
+    }
+  }
+
+  return {
+    state,
+    async loadRecordings() {
+      if (state.status === 'ready') return;
+      state.status = 'loading';
+      try {
+        state.recordings = ref(await repository.listRecordings());
+        state.status = 'ready';
+      } catch {
+        state.status = 'failed';
+      }
+    },
+    saveTake,
+    async retrySave(recordingId) {
+      const take = unsavedTakes.get(recordingId);
+      if (take) await saveTake(take);
+    },
+    async loadSequence(recordingId) {
+      const take = unsavedTakes.get(recordingId);
+      return buildSequence(clock, take?.events ?? (await repository.readEvents(recordingId)));
+    },
+    async renameRecording(recordingId, input) {
+      const result = parseDisplayName(input, MAX_RECORDING_NAME_LENGTH);
+      if (!result.isValid) return result.message;
+      try {
+        await repository.renameRecording(recordingId, result.name);
+      } catch {
+        return 'Couldn’t save the name. Storage may be full.';
+      }
+      state.recordings = ref(
+        state.recordings.map((recording) =>
+          recording.id === recordingId ? { ...recording, name: result.name } : recording,
+        ),
+      );
+      return null;
+    },
+    async deleteRecording(recordingId) {
+      try {
+        const hasStoredRows = unsavedTakes.get(recordingId)?.storedEventCount !== 0;
+        if (hasStoredRows) await repository.deleteRecording(recordingId);
+        removeFromLists(recordingId);
+      } catch {
+        notifier.showNotification({
+          kind: 'error',
+          message: 'Couldn’t delete the recording.',
+          detail: 'Free up some storage and try again.',
+        });
+      }
+    },
+  };
+}
+
+async function summarizeTake(clock: Clock, take: Take): Promise<RecordingSummary> {
+  const sequence = await buildSequence(clock, take.events);
+  return {
+    id: take.id,
+    name: UNSAVED_NAME,
+    createdAtEpochMs: take.createdAtEpochMs,
+    durationMs: sequence.durationMs,
+    tempo: getElement(sequence.tempoMap, 0).tempoBpm,
+    instrumentPreset: getElement(sequence.programs, 0).value,
+    noteCount: sequence.notes.length,
+    thumbnail: await createThumbnail(clock, sequence),
+  };
+}
