@@ -3,6 +3,7 @@ import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { spawnExpo } from '../../scripts/expo/expo-process';
 import { REPOSITORY_ROOT } from '../../scripts/repository-root';
+import { CommandError } from '../../scripts/run-command';
 import { getSourceFingerprint } from './source-fingerprint';
 
 const DESKTOP_DIRECTORY = path.join(REPOSITORY_ROOT, 'desktop');
@@ -34,6 +35,6 @@ export async function buildIfOutdated(): Promise<void> {
   rmSync(FINGERPRINT_PATH, { force: true });
   const expo = spawnExpo(DESKTOP_DIRECTORY, ['export', '--platform=web', '--output-dir=build']);
   const [exitCode] = await once(expo, 'exit');
-  if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);
+  if (exitCode !== 0) throw new CommandError('The desktop app did not build. The cause is above.');
   writeFileSync(FINGERPRINT_PATH, fingerprint);
 }

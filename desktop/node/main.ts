@@ -1,11 +1,22 @@
-import { createServer } from 'node:http';
-import sirv from 'sirv';
+import { parseArgs } from 'node:util';
+import { runCommand } from '../../scripts/run-command';
+import { openAppWindow } from './app-window';
+import { createBuildContentHandler } from './build-content';
+import { DESKTOP_PORT, DESKTOP_URL } from './desktop-address';
 import { BUILD_DIRECTORY, buildIfOutdated } from './desktop-build';
+import { startDesktopServer } from './desktop-server';
+import { attachNetworkBridge } from './network/network-bridge';
 
-async function runDesktop(): Promise<void> {
-  await buildIfOutdated();
-  createServer(sirv(BUILD_DIRECTORY, { single: true, etag: true })).listen(47321, '127.0.0.1');
-  console.log('Desktop app: http://127.0.0.1:47321');
-}
-
-void runDesktop();
+runCommand(async () => {
+  const { values } = parseArgs({ options: { 'no-window': { type: 'boolean' } } });
+  const { bridge } = await startDesktopServer({
+    port: DESKTOP_PORT,
+    attachBridge: attachNetworkBridge,
+    async createContentHandler() {
+      await buildIfOutdated();
+      return createBuildContentHandler(BUILD_DIRECTORY);
+    },
+  });
+  console.log(`Desktop app: ${DESKTOP_URL}`);
+  if (!values['no-window']) openAppWindow(bridge, () => process.exit());
+});

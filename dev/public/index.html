@@ -6,6 +6,7 @@
     <meta name="color-scheme" content="dark" />
     <meta name="theme-color" content="#0d0e12" />
     <meta name="google" content="notranslate" />
+    <link rel="icon" href="data:," />
     <title>%WEB_TITLE%</title>
     <style>
       html,

@@ -1,21 +1,34 @@
 import { type ChildProcess, spawn, type StdioOptions } from 'node:child_process';
 
-/** Keeps the Expo CLI from contacting Expo's servers and from advertising itself over mDNS. */
-const OFFLINE_ENVIRONMENT = {
+export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
+
+export const EXPO_ENVIRONMENT = {
+  ...process.env,
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
   EXPO_UNSTABLE_BONJOUR: '0',
+  // Otherwise the dev server downloads the standalone React Native DevTools at start.
+  EXPO_UNSTABLE_HEADLESS: '1',
+  // Otherwise the dev server writes a tsconfig.json into each workspace.
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
 };
 
-/** Starts the Expo CLI for the project in `projectDirectory`. */
+/** Starts the Expo CLI, offline, in `projectDirectory`. It stops when this process exits. */
 export function spawnExpo(
   projectDirectory: string,
   expoArguments: string[],
   stdio: StdioOptions = 'inherit',
 ): ChildProcess {
-  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
+  const expo = spawn(process.execPath, [EXPO_CLI_PATH, ...expoArguments], {
     cwd: projectDirectory,
-    env: { ...process.env, ...OFFLINE_ENVIRONMENT },
+    env: EXPO_ENVIRONMENT,
     stdio,
   });
+  process.once('exit', () => expo.kill());
+  return expo;
+}
+
+/** Ends this process, with the same exit code, when `child` exits. */
+export function exitWithChild(child: ChildProcess): void {
+  child.once('exit', (exitCode) => process.exit(exitCode ?? 1));
 }

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { type InstalledPackage, listShippedPackages } from './shipped-packages';
 import { readVendoredNotice, VENDORED_CODE } from './vendored-code';
@@ -15,7 +15,7 @@ interface Licenses {
   libraries: LicenseEntry[];
 }
 
-const FONT_SCOPE = '@expo-google-fonts/';
+const FONT_SCOPE_PATTERN = /^@[\w-]+-fonts\//;
 /** The 30-odd parts of tonal repeat the notice of the `tonal` package. */
 const TONAL_SCOPE = '@tonaljs/';
 const NOTICE_FILE_PATTERN = /^(licen[cs]e|copying|notice)([.-].*)?$/i;
@@ -31,10 +31,11 @@ function createFontEntry({
   directory,
 }: InstalledPackage): LicenseEntry {
   const familyName = name
-    .slice(FONT_SCOPE.length)
+    .replace(FONT_SCOPE_PATTERN, '')
     .replaceAll('-', ' ')
     .replace(/\b\w/g, (letter) => letter.toUpperCase());
-  const text = readText(directory, 'LICENSE_FONT');
+  const hasSeparateFontLicense = existsSync(path.join(directory, 'LICENSE_FONT'));
+  const text = readText(directory, hasSeparateFontLicense ? 'LICENSE_FONT' : 'LICENSE.txt');
   // The MIT part of the package's licence expression covers its JavaScript, not the font.
   return { name: familyName, version, license: license.replace('MIT AND ', ''), text };
 }
@@ -63,9 +64,9 @@ function createLibraryEntries(library: InstalledPackage): LicenseEntry[] {
 export function collectLicenses(projectDirectories: string[]): Licenses {
   const packages = listShippedPackages(projectDirectories);
   return {
-    fonts: packages.filter(({ name }) => name.startsWith(FONT_SCOPE)).map(createFontEntry),
+    fonts: packages.filter(({ name }) => FONT_SCOPE_PATTERN.test(name)).map(createFontEntry),
     libraries: packages
-      .filter(({ name }) => !name.startsWith(FONT_SCOPE) && !name.startsWith(TONAL_SCOPE))
+      .filter(({ name }) => !FONT_SCOPE_PATTERN.test(name) && !name.startsWith(TONAL_SCOPE))
       .flatMap(createLibraryEntries)
       .sort((first, second) => first.name.localeCompare(second.name, 'en')),
   };

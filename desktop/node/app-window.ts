@@ -1,0 +1,70 @@
+import { spawn } from 'node:child_process';
+import type { EventEmitter } from 'node:events';
+import { existsSync } from 'node:fs';
+import { homedir } from 'node:os';
+import path from 'node:path';
+import getEnvironmentPaths from 'env-paths';
+import { getWindowArguments } from './browser-arguments';
+import { findBrowser } from './browser-finder';
+import { DESKTOP_URL } from './desktop-address';
+import { INSTANCE_NAME } from './single-instance';
+import { watchWindowClose } from './window-lifetime';
+
+const FIRST_WINDOW_SIZE_ARGUMENT = '--window-size=1180,820';
+const MAX_ERROR_OUTPUT_LENGTH = 2000;
+
+function hasDisplay(): boolean {
+  return (
+    process.platform !== 'linux' || Boolean(process.env.DISPLAY || process.env.WAYLAND_DISPLAY)
+  );
+}
+
+function getProfileDirectory(browserPath: string): string {
+  // Ubuntu's Chromium is a snap, which may not write to hidden directories such as ~/.local.
+  const dataDirectory = browserPath.startsWith('/snap/')
+    ? path.join(homedir(), 'snap/chromium/common', INSTANCE_NAME)
+    : getEnvironmentPaths(INSTANCE_NAME, { suffix: '' }).data;
+  return path.join(dataDirectory, 'browser-profile');
+}
+
+function reportMissingWindow(reason: string): void {
+  console.warn(`${reason}\nNo window was opened. The app is still served at ${DESKTOP_URL}`);
+}
+
+/** Opens the app's window, or prints why it cannot. The window closes when this process exits. */
+export function openAppWindow(bridge: EventEmitter, onClose: () => void): void {
+  const browserPath = findBrowser();
+  if (!browserPath) {
+    return reportMissingWindow(
+      'Chromium, Chrome or Edge was not found. Install one, or set CHROME_PATH to its executable.',
+    );
+  }
+  if (!hasDisplay()) return reportMissingWindow('This session has no display.');
+
+  const profileDirectory = getProfileDirectory(browserPath);
+  const browserArguments = getWindowArguments(
+    DESKTOP_URL,
+    profileDirectory,
+    process.getuid?.() === 0,
+  );
+  // On later launches the browser restores the size that the user chose.
+  if (!existsSync(profileDirectory)) browserArguments.push(FIRST_WINDOW_SIZE_ARGUMENT);
+
+  const browser = spawn(browserPath, browserArguments, { stdio: ['ignore', 'ignore', 'pipe'] });
+  process.once('exit', () => browser.kill());
+
+  let errorOutput = '';
+  browser.stderr.on('data', (chunk: Buffer) => {
+    errorOutput = (errorOutput + chunk.toString()).slice(-MAX_ERROR_OUTPUT_LENGTH);
+  });
+  browser.once('error', (error) =>
+    reportMissingWindow(`${browserPath} did not start: ${error.message}`),
+  );
+  browser.once('close', (exitCode) => {
+    if (exitCode) console.error(`${browserPath} exited with code ${exitCode}:\n${errorOutput}`);
+  });
+  watchWindowClose(browser, bridge, () => {
+    browser.kill();
+    onClose();
+  });
+}

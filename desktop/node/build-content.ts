@@ -1,0 +1,18 @@
+import sirv from 'sirv';
+import type { ContentHandler } from './desktop-server';
+
+/**
+ * Serves the files that `buildDirectory` holds now. sirv lists them once and looks each request up
+ * in that list, so no request path reaches the file system.
+ */
+export function createBuildContentHandler(buildDirectory: string): ContentHandler {
+  return {
+    handleRequest: sirv(buildDirectory, {
+      // The path of a screen gets index.html; any other unknown path gets 404.
+      single: true,
+      ignores: [/[^\w/-]/],
+      etag: true,
+      maxAge: 0,
+    }),
+  };
+}
