@@ -8,8 +8,12 @@ module.exports = defineConfig([
   globalIgnores(['generated', '**/build', '**/.expo', 'android', 'ios', 'test-results']),
   expoConfig,
   {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
-    ignores: TEST_FILES,
+    ignores: [...TEST_FILES, 'playwright.config.ts'],
     languageOptions: { parserOptions: { projectService: true } },
     plugins: { '@typescript-eslint': typescriptEslint.plugin },
     rules: {
@@ -32,6 +36,23 @@ module.exports = defineConfig([
         'error',
         { property: 'toSorted', message: 'Hermes does not implement Array#toSorted.' },
         { property: 'groupBy', message: 'Hermes does not implement Object.groupBy.' },
+      ],
+    },
+  },
+  {
+    // Only adapters and entries may assume a browser or Node.
+    files: ['src/**'],
+    ignores: [...TEST_FILES, 'src/platform/**', 'src/entry/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'Buffer',
+        'document',
+        'localStorage',
+        'location',
+        'navigator',
+        'process',
+        'window',
       ],
     },
   },

@@ -1,0 +1,1 @@
+module.exports = { rootDir: '../..', testMatch: ['<rootDir>/test/phone/**/*.test.ts'] };
