@@ -1,3 +1,5 @@
+import type { AddressResult } from '../parse-address';
+
 export interface DiscoveredComputer {
   /** The service instance name, which is unique on the network. */
   name: string;
@@ -10,16 +12,17 @@ export interface DiscoveredComputer {
 export type MidiConnection =
   /** The ports are being opened, or are closed because the sender is suspended or stopped. */
   | { status: 'closed' }
-  /** The ports could not be opened. `retryConnection` tries again. */
+  /** The ports could not be opened, or broke. `reason` is technical. It is retried every 2 s. */
   | { status: 'failed'; reason: string }
   /** No session: a computer can invite this device, or the user can pick one. */
   | { status: 'waiting' }
   | { status: 'connecting'; peerName: string }
-  /** `latencyMs` is half a round trip, and `null` until the first clock synchronisation. */
-  | { status: 'connected'; peerName: string; latencyMs: number | null }
+  /** `latencyMs` is half the last round trip. */
+  | { status: 'connected'; peerName: string; latencyMs: number }
   /**
    * `refused`: the computer rejected the invitation. `unanswered`: it never replied. `lost`: it
-   * stopped replying during a session. Invitations are still accepted, as in `waiting`.
+   * stopped replying during a session, which resumes if it replies again. Invitations are still
+   * accepted, as in `waiting`.
    */
   | { status: 'refused' | 'unanswered' | 'lost'; peerName: string };
 
@@ -37,11 +40,6 @@ export interface MidiSenderState {
   connection: MidiConnection;
 }
 
-export type AddressResult =
-  | { isValid: true }
-  /** `message` is shown to the user beside the field. */
-  | { isValid: false; message: string };
-
 /** Sends what this device plays to one computer over RTP-MIDI. */
 export interface MidiSender {
   /** A valtio proxy. */
@@ -58,6 +56,6 @@ export interface MidiSender {
   suspendSender: () => void;
   /** On return to the foreground: reopens the ports and invites the computer that was connected. */
   resumeSender: () => void;
-  /** Ends the notes and the session for good. The ports close within 100 ms. */
-  stopSender: () => void;
+  /** Ends the notes and the session for good. It resolves when the ports close, after 250 ms. */
+  stopSender: () => Promise<void>;
 }

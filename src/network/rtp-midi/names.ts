@@ -1,0 +1,45 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+const DEFAULT_NAME = 'Music Instrument Theory';
+/** A DNS label holds 63 octets; a name conflict appends a suffix such as " (2)". */
+const MAX_INSTANCE_NAME_LENGTH = 58;
+const MAX_SESSION_NAME_OCTET_COUNT = 63;
+const MAX_PEER_NAME_OCTET_COUNT = 255;
+
+/** The advertised name. The phones' discovery libraries mishandle dots and non-ASCII text. */
+export function getInstanceName(deviceName: string): string {
+  const asciiName = deviceName
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .replace(/’/g, "'")
+    .replace(/[^!-~]|[.\\]/g, ' ')
+    .replace(/ +/g, ' ')
+    .trim();
+  if (!/[a-z0-9]/i.test(asciiName)) return DEFAULT_NAME;
+  return asciiName.slice(0, MAX_INSTANCE_NAME_LENGTH).trim();
+}
+
+/** The name in invitations and their answers, in any script. */
+export function getSessionName(deviceName: string): string {
+  return truncateText(deviceName, MAX_SESSION_NAME_OCTET_COUNT) || DEFAULT_NAME;
+}
+
+/** Makes a name from the network fit to show: one line, of bounded length. */
+export function sanitizePeerName(name: string): string {
+  return truncateText(name, MAX_PEER_NAME_OCTET_COUNT)
+    .replace(/\p{Cc}/gu, ' ')
+    .trim();
+}
+
+/** Returns the leading graphemes of `text` that fit in `maxOctetCount` octets of UTF-8. */
+function truncateText(text: string, maxOctetCount: number): string {
+  const encoder = new TextEncoder();
+  let prefix = '';
+  let octetCount = 0;
+  for (const grapheme of splitGraphemes(text)) {
+    octetCount += encoder.encode(grapheme).length;
+    if (octetCount > maxOctetCount) break;
+    prefix += grapheme;
+  }
+  return prefix;
+}
