@@ -23,7 +23,7 @@ const DEGREE_FUNCTIONS: Record<Degree, ChordFunction> = {
   3: { functionName: 'Mediant', functionText: 'stays close to home' },
   4: { functionName: 'Subdominant', functionText: 'steps away from home' },
   5: { functionName: 'Dominant', functionText: 'wants to go home' },
-  6: { functionName: 'Submediant', functionText: 'a home from home' },
+  6: { functionName: 'Submediant', functionText: 'a second home' },
   7: { functionName: 'Subtonic', functionText: 'steps up to home' },
 };
 const LEADING_TONE: ChordFunction = {

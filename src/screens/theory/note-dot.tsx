@@ -24,7 +24,7 @@ export const NoteDot = memo(function NoteDot({
         variant="label"
         allowFontScaling={false}
         color={color}
-        style={{ fontSize, lineHeight: fontSize * 1.3 }}
+        style={{ fontSize, lineHeight: diameter }}
       >
         {label}
       </Text>

@@ -21,7 +21,6 @@ interface PanelHeadingProps {
 
 const DOT_GAP = 2;
 const TITLE_GAP = 10;
-const LINE_SPACING = 1.3;
 
 export const PanelHeading = memo(function PanelHeading({
   frame,
@@ -32,7 +31,7 @@ export const PanelHeading = memo(function PanelHeading({
 }: PanelHeadingProps): ReactElement {
   // Row heights depend on the frame alone, so no line moves from one chord to the next.
   const lineFontSize = clampNumber(Math.min(frame.height / 4.8, frame.width / 17.5), 12, 16);
-  const lineHeight = Math.round(lineFontSize * (frame.height > 100 ? 1.45 : LINE_SPACING));
+  const lineHeight = Math.round(lineFontSize * (frame.height > 100 ? 1.45 : 1.3));
   const titleHeight = Math.min(frame.height - 2 * lineHeight, frame.width / 4.8, 64);
 
   const distinctTones = tones.filter(
@@ -50,7 +49,11 @@ export const PanelHeading = memo(function PanelHeading({
       allowFontScaling={false}
       numberOfLines={1}
       color={color}
-      style={{ fontSize: fitFontSize(line, frame.width, lineFontSize), lineHeight }}
+      style={{
+        fontSize: fitFontSize(line, frame.width, lineFontSize),
+        lineHeight,
+        height: lineHeight,
+      }}
     >
       {line}
     </Text>

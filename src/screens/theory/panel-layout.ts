@@ -15,30 +15,35 @@ export interface PanelLayout {
   heading: Frame;
   staff: Frame;
   circle: Frame;
-  history: Frame;
-  historyArrangement: HistoryArrangement;
+  /** `null` in a row too narrow for it. */
+  history: { frame: Frame; arrangement: HistoryArrangement } | null;
 }
 
-const MIN_ROW_WIDTH = 600;
+const MIN_ROW_ASPECT_RATIO = 2.6;
+const MIN_LIST_WIDTH = 600;
 const MIN_CARDS_WIDTH = 1000;
 const MAX_ROW_CONTENT_HEIGHT = 190;
 
 export function getPanelLayout(width: number, height: number): PanelLayout {
-  return width >= MIN_ROW_WIDTH ? getRowLayout(width, height) : getColumnLayout(width, height);
+  const isRow = width / height >= MIN_ROW_ASPECT_RATIO;
+  return isRow ? getRowLayout(width, height) : getColumnLayout(width, height);
 }
 
 /** Heading, staff, circle and history from left to right. */
 function getRowLayout(width: number, height: number): PanelLayout {
+  const hasHistory = width >= MIN_LIST_WIDTH;
   const hasCards = width >= MIN_CARDS_WIDTH;
   const padding = hasCards ? 26 : 14;
   const minGap = hasCards ? 24 : 12;
-  const contentHeight = Math.min(height * 0.91, MAX_ROW_CONTENT_HEIGHT, width / 5.2);
-  const historyWidth = hasCards ? Math.min(width * 0.29, 400) : Math.min(width * 0.16, 150);
+  const gapCount = hasHistory ? 3 : 2;
+  const contentHeight = Math.min(height * 0.91, width / (gapCount + 2), MAX_ROW_CONTENT_HEIGHT);
+  const historyWidth = hasCards ? Math.min(width * 0.29, 400) : width * 0.16;
 
-  const flexibleWidth = width - 2 * padding - 3 * minGap - contentHeight - historyWidth;
+  const fixedWidth = 2 * padding + contentHeight + (hasHistory ? historyWidth : 0);
+  const flexibleWidth = width - fixedWidth - gapCount * minGap;
   const staffWidth = Math.min(flexibleWidth * 0.42, contentHeight * 1.6);
   const headingWidth = Math.min(flexibleWidth - staffWidth, 400);
-  const gap = minGap + (flexibleWidth - staffWidth - headingWidth) / 3;
+  const gap = (width - fixedWidth - staffWidth - headingWidth) / gapCount;
 
   const createFrame = (left: number, frameWidth: number): Frame => ({
     left,
@@ -49,8 +54,9 @@ function getRowLayout(width: number, height: number): PanelLayout {
   const heading = createFrame(padding, headingWidth);
   const staff = createFrame(heading.left + heading.width + gap, staffWidth);
   const circle = createFrame(staff.left + staff.width + gap, contentHeight);
-  const history = createFrame(circle.left + circle.width + gap, historyWidth);
-  return { heading, staff, circle, history, historyArrangement: hasCards ? 'cards' : 'list' };
+  const frame = createFrame(circle.left + circle.width + gap, historyWidth);
+  const arrangement = hasCards ? 'cards' : 'list';
+  return { heading, staff, circle, history: hasHistory ? { frame, arrangement } : null };
 }
 
 /** The heading above the staff and the circle, with the history beneath them. */
@@ -79,7 +85,9 @@ function getColumnLayout(width: number, height: number): PanelLayout {
       width: circleSize,
       height: circleSize,
     },
-    history: { left: padding, top: historyTop, width: contentWidth, height: historyHeight },
-    historyArrangement: 'line',
+    history: {
+      frame: { left: padding, top: historyTop, width: contentWidth, height: historyHeight },
+      arrangement: 'line',
+    },
   };
 }

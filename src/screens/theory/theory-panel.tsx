@@ -66,12 +66,9 @@ export const TheoryPanel = memo(function TheoryPanel({
         chord={chord}
         stripCells={stripCells}
       />
-      <ChordHistory
-        frame={layout.history}
-        arrangement={layout.historyArrangement}
-        chords={recentChords}
-        isLastSounding={chord !== null}
-      />
+      {layout.history && (
+        <ChordHistory {...layout.history} chords={recentChords} isLastSounding={chord !== null} />
+      )}
     </View>
   );
 });
