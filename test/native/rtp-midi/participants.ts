@@ -1,0 +1,43 @@
+import path from 'node:path';
+import type { MidiSenderState } from '../../../src/network/rtp-midi/midi-sender-types';
+import type { VirtualHost } from '../network/virtual-network';
+import { readJsonLines } from './process-output';
+
+type PeerEvent = { type: 'ready' } | { type: 'midi'; hex: string } | { type: 'ended' };
+
+function startScript(host: VirtualHost, fileName: string, ...args: string[]) {
+  const scriptPath = path.join(__dirname, fileName);
+  return host.startProcess(process.execPath, '--import=tsx', scriptPath, ...args);
+}
+
+export async function startSender(host: VirtualHost) {
+  const child = startScript(host, 'sender-process.ts');
+  const { waitForRecord: waitForState } = readJsonLines<MidiSenderState>(child);
+  await waitForState((state) => state.connection.status === 'waiting');
+
+  return {
+    waitForState,
+    waitForConnection: async () =>
+      (await waitForState((state) => state.connection.status === 'connected')).connection,
+    /** Each request is a handler's name and its arguments. They run with no timer between them. */
+    sendRequests(...requests: [string, ...unknown[]][]) {
+      child.stdin.write(`${JSON.stringify(requests)}\n`);
+    },
+  };
+}
+
+export async function startPeer(host: VirtualHost, ipVersion: 4 | 6 = 4) {
+  const child = startScript(host, 'peer-process.ts', String(ipVersion));
+  const { records, waitForRecord } = readJsonLines<PeerEvent>(child);
+  await waitForRecord((event) => event.type === 'ready');
+
+  return {
+    sendInvitation(address: string) {
+      child.stdin.write(`${JSON.stringify({ address, port: 5004 })}\n`);
+    },
+    getMessages: () => records.flatMap((event) => (event.type === 'midi' ? [event.hex] : [])),
+    waitForMessage: (hex: string) =>
+      waitForRecord((event) => event.type === 'midi' && event.hex === hex),
+    waitForSessionEnd: () => waitForRecord((event) => event.type === 'ended'),
+  };
+}

@@ -1,0 +1,35 @@
+// Runs the MIDI sender on real sockets. It prints its state after each change, and obeys requests.
+import { createInterface } from 'node:readline';
+import { subscribe } from 'valtio/vanilla';
+import { createNodeNetworkPlatform } from '../../../desktop/node/network/node-network-platform';
+import { startMidiSender } from '../../../src/network/rtp-midi/midi-sender';
+import { createSettingsStore } from '../../../src/settings/settings-store';
+import { createSystemClock } from '../../../src/timing/clock';
+import { createScheduler } from '../../../src/timing/scheduler';
+import { SILENT_OUTPUT } from '../../fakes/event-log';
+import { createPlayer } from '../../rtp-midi/player';
+
+const clock = createSystemClock();
+const scheduler = createScheduler(clock, SILENT_OUTPUT);
+const settings = createSettingsStore();
+settings.updateSettings({ deviceName: 'Zoë’s Fox 🎹' });
+const network = createNodeNetworkPlatform(clock);
+const sender = startMidiSender({ network, clock, random: Math.random, scheduler, settings });
+const player = createPlayer(clock, scheduler);
+const releasesByNote = new Map();
+
+const requestHandlers = {
+  connectToAddress: sender.connectToAddress,
+  connectToFirstComputer: () => sender.connectToComputer(sender.state.computers[0]),
+  stopSender: sender.stopSender,
+  pressNote: (note, velocity) => releasesByNote.set(note, player.pressNote(note, { velocity })),
+  releaseNote: (note) => releasesByNote.get(note)(),
+  scheduleNote: player.scheduleNote,
+  setModulation: player.setModulation,
+  setProgram: (instrumentPreset) => settings.updateSettings({ instrumentPreset }),
+};
+
+subscribe(sender.state, () => console.log(JSON.stringify(sender.state)));
+createInterface(process.stdin).on('line', (line) => {
+  for (const [name, ...args] of JSON.parse(line)) requestHandlers[name](...args);
+});
