@@ -14,8 +14,7 @@ import {
   LATENCY_UPDATE_INTERVAL_MS,
   PEER_TIMEOUT_MS,
 } from './protocol-constants';
-
-const ANY_PORT = 0;
+import { ANY_PORT } from './reopening-socket';
 
 export interface GuestSessionOptions extends GuestMessengerOptions, HostFollowerDependencies {
   hostAddresses: SocketAddress[];

@@ -10,7 +10,7 @@ import type { JamMessage } from './jam-message';
 import { sanitizeName } from './jam-name';
 import { decodeMessage, encodeMessage } from './message-codec';
 import { createRateLimiter } from './rate-limiter';
-import { openReopeningSocket, type ReopeningSocket } from './reopening-socket';
+import { createReopeningSocket, type PortListener } from './reopening-socket';
 import { restartOnError } from './restart-on-error';
 
 const SERVICE_TYPE = 'theory-jam';
@@ -37,8 +37,8 @@ export interface ReceivedMessage {
 }
 
 export interface JamTransport {
-  /** Keeps a socket open until `close`. `onPort` receives its port, or `null` while it has failed. */
-  open: (preferredPort: number, onPort: (port: number | null) => void) => void;
+  /** Keeps a socket open until `close`, and replaces it if it fails. */
+  open: (preferredPort: number, onPort: PortListener) => void;
   close: () => void;
   advertise: (host: { peerId: string; name: string; port: number }) => Unsubscribe;
   browse: (onHosts: (hosts: DiscoveredHost[]) => void) => Unsubscribe;
@@ -55,7 +55,7 @@ export function createJamTransport(network: NetworkPlatform, clock: Clock): JamT
   const messages = createEmitter<ReceivedMessage>();
   const discoveryFailures = createEmitter<boolean>();
   const packetLimiter = createRateLimiter(clock, PACKET_RATE_LIMIT);
-  let socket: ReopeningSocket | null = null;
+  const socket = createReopeningSocket(network, clock, handleDatagram);
   let peerAddresses: SocketAddress[] = [];
   let connectedAtMs = 0;
 
@@ -71,18 +71,8 @@ export function createJamTransport(network: NetworkPlatform, clock: Clock): JamT
   }
 
   return {
-    open(preferredPort, onPort) {
-      socket?.closeSocket();
-      socket = openReopeningSocket({
-        network,
-        clock,
-        preferredPort,
-        onDatagram: handleDatagram,
-        onOpen: onPort,
-        onError: () => onPort(null),
-      });
-    },
-    close: () => socket?.closeSocket(),
+    open: socket.openSocket,
+    close: socket.closeSocket,
     advertise({ peerId, name, port }) {
       const service = { type: SERVICE_TYPE, name: peerId, port, txt: { v: '1', name } } as const;
       return restartOnError(
@@ -108,7 +98,7 @@ export function createJamTransport(network: NetworkPlatform, clock: Clock): JamT
       if (!destination) return;
       const data = encodeMessage(message);
       const copyCount = message.t === 'bye' || message.t === 'kick' ? FINAL_MESSAGE_COPY_COUNT : 1;
-      for (let index = 0; index < copyCount; index += 1) socket?.sendDatagram(data, destination);
+      for (let index = 0; index < copyCount; index += 1) socket.sendDatagram(data, destination);
     },
     onMessage: messages.subscribe,
   };

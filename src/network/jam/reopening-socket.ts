@@ -2,71 +2,84 @@ import type { CancelTimer, Clock } from '../../timing/clock';
 import type { Datagram, DatagramSocket, NetworkPlatform } from '../network-platform';
 import { RETRY_DELAY_MS } from './protocol-constants';
 
-const ANY_PORT = 0;
+export const ANY_PORT = 0;
 
-export interface ReopeningSocketOptions {
-  network: NetworkPlatform;
-  clock: Clock;
-  /** A free port is used if this one is 0 or in use. */
-  preferredPort: number;
-  onDatagram: (datagram: Datagram) => void;
-  onOpen: (port: number) => void;
-  /** The socket failed or could not be opened. The next attempt is already scheduled. */
-  onError: (error: unknown) => void;
+/** Receives the port of each socket that opens, and `null` after each failure. */
+export type PortListener = (port: number | null) => void;
+
+/** A socket that is replaced when it fails. Datagrams sent while none is open are lost. */
+export interface ReopeningSocket extends Omit<DatagramSocket, 'port'> {
+  /** A free port is used if `preferredPort` is `ANY_PORT` or in use. */
+  openSocket: (preferredPort: number, onPort: PortListener) => void;
 }
 
-export type ReopeningSocket = Omit<DatagramSocket, 'port'>;
+interface OpenRequest {
+  port: number;
+  onPort: PortListener;
+}
 
-/** Keeps a socket open until `closeSocket`. Datagrams sent while none is open are lost. */
-export function openReopeningSocket(options: ReopeningSocketOptions): ReopeningSocket {
-  const { network, clock, onDatagram, onOpen, onError } = options;
-  let port = options.preferredPort;
+export function createReopeningSocket(
+  network: NetworkPlatform,
+  clock: Clock,
+  onDatagram: (datagram: Datagram) => void,
+): ReopeningSocket {
+  let currentRequest: OpenRequest | null = null;
   let socket: DatagramSocket | null = null;
   let cancelRetry: CancelTimer | null = null;
-  let isClosed = false;
+  /** Attempts run one at a time: an abandoned one holds its port until it has finished. */
+  let lastAttempt = Promise.resolve();
 
-  function bindSocket(): Promise<DatagramSocket> {
+  function bindSocket(request: OpenRequest): Promise<DatagramSocket> {
     const handlers = {
       onDatagram(datagram: Datagram) {
-        if (!isClosed) onDatagram(datagram);
+        if (request === currentRequest) onDatagram(datagram);
       },
-      onError: handleError,
+      onError: () => handleFailure(request),
     };
-    return network.openSocket(port, handlers).catch((error: unknown) => {
-      if (port === ANY_PORT || isClosed) throw error;
+    return network.openSocket(request.port, handlers).catch((error: unknown) => {
+      if (request.port === ANY_PORT) throw error;
       return network.openSocket(ANY_PORT, handlers);
     });
   }
 
-  function handleOpen(openedSocket: DatagramSocket): void {
-    if (isClosed) return openedSocket.closeSocket();
+  async function runAttempt(request: OpenRequest): Promise<void> {
+    if (request !== currentRequest) return;
+    const openedSocket = await bindSocket(request).catch(() => handleFailure(request));
+    if (!openedSocket) return;
+    if (request !== currentRequest) return openedSocket.closeSocket();
     socket = openedSocket;
-    // Peers keep sending to this port, so a replacement socket asks for it again.
-    port = openedSocket.port;
-    onOpen(port);
+    request.port = openedSocket.port;
+    request.onPort(openedSocket.port);
   }
 
-  function handleError(error: unknown): void {
-    if (isClosed) return;
+  function handleFailure(request: OpenRequest): void {
+    if (request !== currentRequest) return;
+    closeSocket();
+    // Peers keep sending to the old port, so the replacement asks for it.
+    cancelRetry = clock.startTimeout(
+      () => openSocket(request.port, request.onPort),
+      RETRY_DELAY_MS,
+    );
+    request.onPort(null);
+  }
+
+  function openSocket(port: number, onPort: PortListener): void {
+    closeSocket();
+    const request = { port, onPort };
+    currentRequest = request;
+    lastAttempt = lastAttempt.then(() => runAttempt(request));
+  }
+
+  function closeSocket(): void {
+    currentRequest = null;
+    cancelRetry?.();
     socket?.closeSocket();
     socket = null;
-    cancelRetry?.();
-    cancelRetry = clock.startTimeout(openSocket, RETRY_DELAY_MS);
-    onError(error);
   }
 
-  function openSocket(): void {
-    bindSocket().then(handleOpen, handleError);
-  }
-
-  openSocket();
   return {
+    openSocket,
+    closeSocket,
     sendDatagram: (data, remote) => socket?.sendDatagram(data, remote),
-    closeSocket() {
-      isClosed = true;
-      cancelRetry?.();
-      socket?.closeSocket();
-      socket = null;
-    },
   };
 }

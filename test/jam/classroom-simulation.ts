@@ -1,0 +1,160 @@
+import type { RandomSource } from '../../src/base/random';
+import { createInstrument, type Instrument } from '../../src/instrument/instrument';
+import type { PerformanceEvent } from '../../src/midi/events';
+import { createChordQualityStore } from '../../src/settings/chord-quality-store';
+import { DEGREES } from '../../src/theory/scales';
+import type { Clock } from '../../src/timing/clock';
+import type { LinkModel } from '../fakes/memory-network';
+import { createSeededRandom } from '../fakes/seeded-random';
+import { getBeatErrorMs } from './beat-error';
+import { createEmptyJam, type GuestDevice } from './jam-fixture';
+
+const GUEST_COUNT = 8;
+const MAX_CLOCK_DRIFT_PPM = 100;
+/** A note that reaches the host later than this after it was played counts as missed. */
+const MAX_ONSET_DELAY_MS = 200;
+/** Joining and the first clock samples happen before this. */
+const WARM_UP_MS = 5000;
+
+interface Onset {
+  note: number;
+  /** On the simulation's own clock. */
+  timeMs: number;
+}
+
+/** Taps and slides on the strip with one hand, and holds pads with the other, until `endTimeMs`. */
+function startPlayer(
+  instrument: Instrument,
+  clock: Clock,
+  random: RandomSource,
+  endTimeMs: number,
+) {
+  const { strip, chordPads } = instrument;
+  const pickInteger = (minimum: number, maximum: number) =>
+    minimum + Math.floor(random() * (maximum - minimum + 1));
+
+  function runAfterMs(minimumMs: number, maximumMs: number, action: () => void) {
+    const runAction = () => (clock.getTimeMs() < endTimeMs ? action() : instrument.releaseAll());
+    clock.startTimeout(runAction, pickInteger(minimumMs, maximumMs));
+  }
+
+  function startGesture() {
+    const cellIndex = pickInteger(0, 7);
+    strip.pressCell('finger', { cellIndex, modulation: pickInteger(0, 127) }, 100);
+    if (random() < 0.75) runAfterMs(60, 600, endGesture);
+    else continueSlide(cellIndex, cellIndex + pickInteger(2, 7));
+  }
+
+  function continueSlide(cellIndex: number, lastCellIndex: number) {
+    runAfterMs(30, 120, () => {
+      if (cellIndex === lastCellIndex) return endGesture();
+      strip.moveInput('finger', { cellIndex: cellIndex + 1, modulation: pickInteger(0, 127) });
+      continueSlide(cellIndex + 1, lastCellIndex);
+    });
+  }
+
+  function endGesture() {
+    instrument.releaseInput('finger');
+    runAfterMs(20, 600, startGesture);
+  }
+
+  function pressPad() {
+    chordPads.pressPad('thumb', DEGREES[pickInteger(0, 6)], 100);
+    runAfterMs(300, 3000, () => {
+      instrument.releaseInput('thumb');
+      runAfterMs(50, 2000, pressPad);
+    });
+  }
+
+  startGesture();
+  pressPad();
+}
+
+/** Pairs each heard onset with one played onset of its pitch, and counts those left over. */
+function countUnpairedOnsets(played: Onset[], heard: Onset[]) {
+  let pairCount = 0;
+  for (const note of new Set(played.map((onset) => onset.note))) {
+    const heardTimesMs = heard.filter((onset) => onset.note === note).map(({ timeMs }) => timeMs);
+    let index = 0;
+    for (const { timeMs } of played.filter((onset) => onset.note === note)) {
+      // A scheduled note can be early by the clock error.
+      while (heardTimesMs[index] < timeMs - 20) index += 1;
+      if (!(heardTimesMs[index] <= timeMs + MAX_ONSET_DELAY_MS)) continue;
+      index += 1;
+      pairCount += 1;
+    }
+  }
+  return { missedCount: played.length - pairCount, extraCount: heard.length - pairCount };
+}
+
+/** Eight guests play the real instrument, half of them with arpeggios, over `linkModel`. */
+export async function simulateClassroom(
+  durationMs: number,
+  createLinkModel: (random: RandomSource, clock: Clock) => LinkModel,
+) {
+  const random = createSeededRandom(2027);
+  const createClockOptions = () => ({
+    clockOffsetMs: random() * 1e9,
+    clockDriftPpm: (random() * 2 - 1) * MAX_CLOCK_DRIFT_PPM,
+  });
+  const jam = await createEmptyJam(createClockOptions());
+  const { host, clock } = jam;
+  jam.setLinkModel(createLinkModel(random, clock));
+
+  const guests: GuestDevice[] = [];
+  for (let index = 0; index < GUEST_COUNT; index += 1) {
+    const settings = { arpOn: index % 2 === 0, arpRate: '1/16' } as const;
+    guests.push(await jam.joinGuest({ settings, ...createClockOptions() }));
+  }
+  await jam.advanceByMs(WARM_UP_MS);
+
+  const endTimeMs = clock.getTimeMs() + durationMs;
+  const players = guests.map((guest) => {
+    const played: Onset[] = [];
+    const heard: Onset[] = [];
+    const channel = guest.jam.state.session?.channel;
+    const logOnset = (onsets: Onset[], onsetChannel: unknown) => (event: PerformanceEvent) => {
+      if (event.type !== 'noteOn' || event.channel !== onsetChannel) return;
+      onsets.push({ note: event.note, timeMs: clock.getTimeMs() });
+    };
+    guest.scheduler.subscribe(logOnset(played, 0));
+    host.sound.output.subscribe(logOnset(heard, channel));
+    const context = { ...guest, random, output: guest.scheduler };
+    startPlayer(createInstrument(context, createChordQualityStore()), clock, random, endTimeMs);
+    return { played, heard };
+  });
+
+  const beatErrorsMs: number[] = [];
+  const stopSampling = clock.startInterval(() => {
+    beatErrorsMs.push(...guests.map((guest) => getBeatErrorMs(host, guest)));
+  }, 997);
+  clock.advanceByMs(durationMs);
+  stopSampling();
+  // Every player has let go within 3 s. The guests stay, so no timeout ends a stuck note.
+  clock.advanceByMs(5000);
+
+  const counts = players.map(({ played, heard }) => countUnpairedOnsets(played, heard));
+  const sumValues = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
+  const noteCount = sumValues(players.map(({ played }) => played.length));
+  beatErrorsMs.sort((first, second) => first - second);
+  return {
+    noteCount,
+    joinedGuestCount: guests.filter((guest) => guest.jam.state.status === 'joined').length,
+    stuckNoteCount: host.sound.getSoundingNotes().length,
+    longestNoteMs: getLongestNoteMs(host.sound.events),
+    missedRatio: sumValues(counts.map(({ missedCount }) => missedCount)) / noteCount,
+    extraRatio: sumValues(counts.map(({ extraCount }) => extraCount)) / noteCount,
+    beatErrorP95Ms: beatErrorsMs[Math.floor(beatErrorsMs.length * 0.95)],
+  };
+}
+
+function getLongestNoteMs(events: PerformanceEvent[]) {
+  const startTimesMs = new Map<number, number>();
+  let longestMs = 0;
+  for (const event of events) {
+    if (event.type === 'noteOn') startTimesMs.set(event.noteId, event.timeMs);
+    if (event.type !== 'noteOff') continue;
+    longestMs = Math.max(longestMs, event.timeMs - (startTimesMs.get(event.noteId) ?? Infinity));
+  }
+  return longestMs;
+}
