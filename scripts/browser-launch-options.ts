@@ -8,6 +8,10 @@ export function getBrowserLaunchOptions(): LaunchOptions {
   if (!executablePath) throw new Error('No Chromium, Chrome or Edge on PATH or at CHROME_PATH');
   return {
     executablePath,
-    args: [...OFFLINE_BROWSER_ARGUMENTS, '--autoplay-policy=no-user-gesture-required'],
+    args: [
+      ...OFFLINE_BROWSER_ARGUMENTS,
+      '--autoplay-policy=no-user-gesture-required',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    ],
   };
 }

@@ -28,7 +28,7 @@ function getProfileDirectory(browserPath: string): string {
 }
 
 function reportMissingWindow(reason: string): void {
-  console.warn(`${reason}\nNo window was opened. The app is still served at ${DESKTOP_URL}`);
+  console.warn(`${reason}\nThe app has no window, but is still served at ${DESKTOP_URL}`);
 }
 
 /** Opens the app's window, or prints why it cannot. The window closes when this process exits. */
@@ -57,11 +57,11 @@ export function openAppWindow(bridge: EventEmitter, onClose: () => void): void {
   browser.stderr.on('data', (chunk: Buffer) => {
     errorOutput = (errorOutput + chunk.toString()).slice(-MAX_ERROR_OUTPUT_LENGTH);
   });
-  browser.once('error', (error) =>
-    reportMissingWindow(`${browserPath} did not start: ${error.message}`),
-  );
+  // A failed spawn also emits `close`, with a negative exit code.
+  browser.once('error', (error) => (errorOutput = error.message));
   browser.once('close', (exitCode) => {
-    if (exitCode) console.error(`${browserPath} exited with code ${exitCode}:\n${errorOutput}`);
+    if (exitCode)
+      reportMissingWindow(`${errorOutput}\n${browserPath} failed with code ${exitCode}.`);
   });
   watchWindowClose(browser, bridge, () => {
     browser.kill();

@@ -6,8 +6,6 @@ export const OFFLINE_BROWSER_ARGUMENTS = [
   '--disable-domain-reliability',
   '--disable-sync',
   '--no-pings',
-  // Chromium still makes some requests with the switches above; with this, no name resolves.
-  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
 ];
 
 export function getWindowArguments(
@@ -33,6 +31,9 @@ export function getWindowArguments(
     '--disable-backgrounding-occluded-windows',
     '--disable-renderer-backgrounding',
     ...OFFLINE_BROWSER_ARGUMENTS,
+    // The browser still makes a few requests of its own. They go to the app's server, which refuses
+    // every foreign host; loopback requests bypass a proxy.
+    `--proxy-server=${url}`,
     // Chromium refuses to start as root with its sandbox on.
     ...(isRoot ? ['--no-sandbox'] : []),
   ];

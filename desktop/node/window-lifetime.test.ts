@@ -19,7 +19,7 @@ function createFixture() {
 test('reports at once when the browser exits with its window', () => {
   const { browser, connectWindow, onClose } = createFixture();
   connectWindow().emit('close');
-  browser.emit('exit');
+  browser.emit('exit', 0);
 
   jest.advanceTimersByTime(0);
 
@@ -48,7 +48,7 @@ test('does not report a reload', () => {
 
 test('does not report when the browser hands the window to a running browser', () => {
   const { browser, connectWindow, onClose } = createFixture();
-  browser.emit('exit');
+  browser.emit('exit', 0);
   jest.advanceTimersByTime(2000);
   connectWindow();
 
@@ -61,6 +61,15 @@ test('does not report while another window is open', () => {
   const { connectWindow, onClose } = createFixture();
   connectWindow();
   connectWindow().emit('close');
+
+  jest.runAllTimers();
+
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test('does not report when the browser fails before it opens a window', () => {
+  const { browser, onClose } = createFixture();
+  browser.emit('exit', 1);
 
   jest.runAllTimers();
 

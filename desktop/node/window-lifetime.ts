@@ -24,8 +24,10 @@ export function watchWindowClose(
     timeout = setTimeout(onClose, hasWindowProcessExited ? 0 : RECONNECT_TIMEOUT_MS);
   }
 
-  browser.once('exit', () => {
-    // A process that exits before any window connects only handed the window over, or failed.
+  browser.once('exit', (exitCode: number | null) => {
+    const hasFailedToStart = !hasConnected && exitCode !== 0;
+    if (hasFailedToStart) return;
+    // A process that exits before any window connects has only handed the window over.
     hasWindowProcessExited = hasConnected;
     updateTimeout();
   });

@@ -6,7 +6,7 @@ import { REPOSITORY_ROOT } from '../repository-root';
 
 const POLL_INTERVAL_MS = 200;
 /** Metro's own address is another origin, with another database, so it is not shown. */
-const HIDDEN_OUTPUT_PATTERN = /^(Waiting on|Skipping TypeScript setup|\s*$)/;
+const HIDDEN_OUTPUT_PATTERN = /^(Waiting on|Skipping \w+ setup|\s*$)/;
 
 async function waitUntilServing(port: number): Promise<void> {
   const isServing = (): Promise<boolean> =>
