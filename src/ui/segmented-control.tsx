@@ -1,8 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from './text';
-import { colors, radii, spacing } from './tokens';
+import { colors, LARGE_FONT_SCALE, radii, spacing } from './tokens';
 import { Touchable } from './touchable';
 
 export interface SegmentOption<Value> {
@@ -10,7 +9,7 @@ export interface SegmentOption<Value> {
   label: string;
   accessibilityLabel?: string;
   /** Drawn above the label. */
-  icon?: LucideIcon;
+  renderPicture?: (color: string) => ReactElement;
 }
 
 interface SegmentedControlProps<Value> {
@@ -30,6 +29,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   testIDPrefix,
 }: SegmentedControlProps<Value>): ReactElement {
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
       {options.map((option) => {
@@ -43,10 +43,14 @@ export function SegmentedControl<Value extends string | number>({
             accessibilityLabel={option.accessibilityLabel ?? option.label}
             isChecked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              hasLargeText ? styles.fittedSegment : styles.equalSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
-            {option.icon && <option.icon aria-hidden size={20} color={color} />}
-            <Text variant="label" color={color}>
+            {option.renderPicture?.(color)}
+            <Text variant="label" color={color} style={styles.label}>
               {option.label}
             </Text>
           </Touchable>
@@ -69,9 +73,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.hairline,
-    padding: spacing.medium,
+    paddingVertical: spacing.small,
     borderRadius: radii.small,
     backgroundColor: colors.surface,
   },
+  equalSegment: { flexBasis: 0 },
+  fittedSegment: { paddingHorizontal: spacing.medium },
+  label: { fontSize: 14, textAlign: 'center' },
   selectedSegment: { backgroundColor: colors.text },
 });

@@ -21,6 +21,7 @@ interface SliderProps {
   testID?: string;
 }
 
+const THUMB_SIZE = 24;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The system's slider, inside a view that adds the keys and spoken value that it lacks in a browser. */
@@ -46,6 +47,7 @@ export function Slider({
       testID={testID}
       accessible
 
+      // iOS gives `role="slider"` no trait, while a browser turns this role into `slider`.
       accessibilityRole="adjustable"
       tabIndex={isDisabled ? -1 : 0}
       aria-label={accessibilityLabel}
@@ -75,6 +77,7 @@ export function Slider({
           maximumValue={maximum}
           step={1}
           tapToSeek
+          thumbSize={THUMB_SIZE}
           disabled={isDisabled}
           onValueChange={setValue}
           minimumTrackTintColor={colors.text}

@@ -6,7 +6,7 @@ import { colors, spacing } from './tokens';
 
 interface SwitchProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'isDisabled' | 'testID' | 'style'
+  'title' | 'subtitle' | 'icon' | 'accessibilityLabel' | 'isDisabled' | 'testID' | 'style'
 > {
   isOn: boolean;
   onChange: (isOn: boolean) => void;

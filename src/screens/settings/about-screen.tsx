@@ -3,31 +3,24 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { DEGREES } from '../../theory/scales';
+import { Image, StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { colors, getDegreePalette, spacing } from '../../ui/tokens';
+import { colors, radii, spacing } from '../../ui/tokens';
 
 export function AboutScreen(): ReactElement {
   const version = Constants.expoConfig?.version;
   return (
     <Sheet title="About" testID="about-screen">
       <View style={styles.introduction}>
-        <View aria-hidden style={styles.scale}>
-          {DEGREES.map((degree) => (
-            <View
-              key={degree}
-              style={[
-                styles.bar,
-                { height: 20 + degree * 7, backgroundColor: getDegreePalette(degree).vivid },
-              ]}
-            />
-          ))}
-        </View>
+        <Image
+          aria-hidden
+          source={require('../../../assets/icons/app-icon.png')}
+          style={styles.icon}
+        />
         <Text variant="heading" style={styles.centered}>
           Music Instrument Theory
         </Text>
@@ -65,7 +58,13 @@ export function AboutScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: spacing.small, paddingTop: spacing.medium },
-  scale: { flexDirection: 'row', alignItems: 'flex-end', gap: 4, marginBottom: spacing.medium },
-  bar: { width: 14, borderRadius: 7 },
+  icon: {
+    width: 84,
+    height: 84,
+    marginBottom: spacing.medium,
+    borderWidth: 1,
+    borderColor: colors.raised,
+    borderRadius: radii.large,
+  },
   centered: { textAlign: 'center' },
 });

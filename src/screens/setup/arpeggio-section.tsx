@@ -1,19 +1,28 @@
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import MoveDownRight from 'lucide-react-native/icons/move-down-right';
-import MoveUpRight from 'lucide-react-native/icons/move-up-right';
-import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import type { ArpeggioPattern, ArpeggioRate } from '../../theory/arpeggio-patterns';
 import { Section } from '../../ui/section';
 import { SegmentedControl, type SegmentOption } from '../../ui/segmented-control';
+import { spacing } from '../../ui/tokens';
 import { useServices } from '../services-context';
 
+const DOT_SIZE = 6;
+const DOT_RISE = 4;
+
 const PATTERN_OPTIONS: SegmentOption<ArpeggioPattern>[] = [
-  { value: 'up', label: 'Up', icon: MoveUpRight },
-  { value: 'down', label: 'Down', icon: MoveDownRight },
-  { value: 'upDown', label: 'Up-Down', icon: ChevronUp },
-  { value: 'random', label: 'Random', icon: Shuffle },
+  { value: 'up', label: 'Up', renderPicture: (color) => renderSteps([0, 1, 2, 3], color) },
+  { value: 'down', label: 'Down', renderPicture: (color) => renderSteps([3, 2, 1, 0], color) },
+  {
+    value: 'upDown',
+    label: 'Up-Down',
+    renderPicture: (color) => renderSteps([0, 1.5, 3, 1.5, 0], color),
+  },
+  {
+    value: 'random',
+    label: 'Random',
+    renderPicture: (color) => renderSteps([1, 3, 0, 2, 1], color),
+  },
 ];
 
 const RATE_OPTIONS: SegmentOption<ArpeggioRate>[] = [
@@ -48,3 +57,27 @@ export function ArpeggioSection(): ReactElement {
     </Section>
   );
 }
+
+/** Draws one dot per step, at a height of 0..3. */
+function renderSteps(heights: number[], color: string): ReactElement {
+  return (
+    <View style={styles.steps}>
+      {heights.map((height, index) => (
+        <View
+          key={index}
+          style={[styles.step, { marginBottom: height * DOT_RISE, backgroundColor: color }]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.hairline,
+    margin: spacing.hairline,
+  },
+  step: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
+});

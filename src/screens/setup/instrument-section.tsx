@@ -16,7 +16,7 @@ export function InstrumentSection(): ReactElement {
         leading={<SoundPicture program={instrumentPreset} size={40} />}
         title={getProgramName(instrumentPreset)}
         subtitle={getProgramFamily(instrumentPreset).name}
-        accessibilityLabel={`Instrument: ${getProgramName(instrumentPreset)}`}
+        accessibilityHint="Opens the list of sounds."
         onPress={() => router.push('/sounds')}
       />
     </Section>

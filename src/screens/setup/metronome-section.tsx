@@ -21,8 +21,8 @@ export function MetronomeSection(): ReactElement {
         <Switch
           testID="metronome-switch"
           icon={Metronome}
-          title="Metronome"
-          subtitle="A click on every beat"
+          title="Click on every beat"
+          accessibilityLabel="Metronome: click on every beat"
           isOn={metronomeOn}
           onChange={(isOn) => settings.updateSettings({ metronomeOn: isOn })}
         />

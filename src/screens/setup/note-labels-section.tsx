@@ -6,8 +6,8 @@ import { SegmentedControl, type SegmentOption } from '../../ui/segmented-control
 import { useServices } from '../services-context';
 
 const LABEL_OPTIONS: SegmentOption<NoteLabelStyle>[] = [
-  { value: 'letters', label: 'C D E', accessibilityLabel: 'C D E, letters' },
-  { value: 'degrees', label: '1 2 3', accessibilityLabel: '1 2 3, degree numbers' },
+  { value: 'letters', label: 'C  D  E', accessibilityLabel: 'C D E, letters' },
+  { value: 'degrees', label: '1  2  3', accessibilityLabel: '1 2 3, degree numbers' },
   { value: 'solfege', label: 'do re mi' },
   { value: 'none', label: 'None' },
 ];
