@@ -48,7 +48,7 @@ function replaceOctet([packet, index, value]) {
   return packet.map((octet, octetIndex) => (octetIndex === index ? value : octet));
 }
 
-/** Returns the states that the sender passed through, which `snapshot` makes comparable by identity. */
+/** Returns the states that the sender passed through. An unchanged state has one snapshot. */
 function sendToBothPorts({ clock, network, sender }, sendDatagram, arbitrary) {
   network.setLinkModel(() => [0]);
   const states = new Set([snapshot(sender.state)]);

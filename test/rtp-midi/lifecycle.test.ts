@@ -69,7 +69,7 @@ describe.each(['disconnectPeer', 'suspendSender', 'stopSender'])('%s', (function
   });
 });
 
-test('opens no port and runs no timer once stopped, even if resumed', async () => {
+test('has no open port and no timer once stopped, even if resumed', async () => {
   const { clock, phone, sender, settlePorts } = await createConnectedFixture();
 
   const stopping = sender.stopSender();

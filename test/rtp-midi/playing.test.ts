@@ -89,7 +89,7 @@ test('stamps arpeggio steps with their intended times while JavaScript is blocke
   clock.blockForMs(400);
   clock.advanceByMs(100);
 
-  // The session's clock started when the data port was invited, 97 ms before the steps were scheduled.
+  // The session's clock, at 10 kHz, started 97 ms before the steps were scheduled.
   expect(listNoteOnTimestamps(computer)).toEqual([1595, 2220, 2845, 3470]);
 });
 

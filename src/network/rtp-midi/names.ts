@@ -6,7 +6,7 @@ const MAX_INSTANCE_NAME_LENGTH = 58;
 const MAX_SESSION_NAME_OCTET_COUNT = 63;
 const MAX_PEER_NAME_OCTET_COUNT = 255;
 
-/** The advertised name. The phones' discovery libraries mishandle dots and non-ASCII text. */
+/** The advertised name: ASCII without dots or backslashes, so that no library has to escape it. */
 export function getInstanceName(deviceName: string): string {
   const asciiName = deviceName
     .normalize('NFKD')
