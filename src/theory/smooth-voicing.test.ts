@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createChord, createSpecification, KEYS } from '../../test/fakes/chord-fixtures';
 import { CHORD_QUALITY_IDS } from './chord-qualities';
 import { DEGREES, SCALE_IDS } from './scales';

@@ -1,11 +1,11 @@
-/** Upper estimates for Figtree Bold, in ems. */
+/** Character widths of Figtree Bold in ems, rounded up so that a whole label fits. */
 const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
-  [/[ iIjlt,.:()]/, 0.32],
+  [/[ iIjlt,.:]/, 0.32],
   [/[mwMW]/, 0.88],
-  [/[A-Z]/, 0.72],
-  [/[♭♯/fr]/, 0.45],
+  [/[A-Z]/, 0.76],
+  [/[♭/fr()]/, 0.45],
 ];
-const DEFAULT_CHARACTER_WIDTH = 0.58;
+const DEFAULT_CHARACTER_WIDTH = 0.6;
 
 /**
  * Returns the largest font size up to `maxFontSize` at which `text` fits `width` on one line.
