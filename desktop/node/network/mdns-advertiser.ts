@@ -1,27 +1,22 @@
 import { randomBytes } from 'node:crypto';
-import { networkInterfaces } from 'node:os';
 import { isDeepStrictEqual } from 'node:util';
 import { getResponder, Protocol } from '@homebridge/ciao';
 import type { Unsubscribe } from '../../../src/base/emitter';
 import type { ServiceAdvertisement } from '../../../src/network/network-platform';
 import type { Clock } from '../../../src/timing/clock';
+import { getIpv4Interfaces, type Ipv4Interface } from './ipv4-interfaces';
+import { checkMdnsPort } from './mdns-port';
 
 const INTERFACE_POLL_INTERVAL_MS = 3000;
-
-/** ciao's own detection misses Linux links listed as "eth0@if2": containers and VLANs. */
-function getIpv4InterfaceNames(): string[] {
-  return Object.entries(networkInterfaces())
-    .filter(([, entries]) => entries?.some((entry) => entry.family === 'IPv4'))
-    .map(([name]) => name);
-}
 
 /** ciao counts references to its responder and closes the mDNS sockets at the last shutdown. */
 async function advertiseUntil(
   advertisement: ServiceAdvertisement,
-  interfaceNames: string[],
+  interfaces: Ipv4Interface[],
   stopRequest: Promise<void>,
 ): Promise<void> {
-  const responder = getResponder({ interface: [...interfaceNames] });
+  // ciao's own detection misses Linux links listed as "eth0@if2": containers and VLANs.
+  const responder = getResponder({ interface: interfaces.map((entry) => entry.name) });
   try {
     const service = responder.createService({
       ...advertisement,
@@ -38,26 +33,27 @@ async function advertiseUntil(
   }
 }
 
-/** Starts again whenever an interface comes or goes, such as Wi-Fi that is turned on late. */
+/** Starts again whenever an address changes, as when Wi-Fi is turned on late. */
 export function advertiseService(
   clock: Clock,
   advertisement: ServiceAdvertisement,
   onError: (error: Error) => void,
 ): Unsubscribe {
   let isStopped = false;
-  let interfaceNames: string[] = [];
+  let interfaces: Ipv4Interface[] = [];
   let requestStop = (): void => {};
 
   async function advertiseUntilStopped(): Promise<void> {
+    await checkMdnsPort();
     while (!isStopped) {
-      interfaceNames = getIpv4InterfaceNames();
+      interfaces = getIpv4Interfaces();
       const stopRequest = new Promise<void>((resolve) => (requestStop = resolve));
-      await advertiseUntil(advertisement, interfaceNames, stopRequest);
+      await advertiseUntil(advertisement, interfaces, stopRequest);
     }
   }
 
   const cancelPolling = clock.startInterval(() => {
-    if (!isDeepStrictEqual(getIpv4InterfaceNames(), interfaceNames)) requestStop();
+    if (!isDeepStrictEqual(getIpv4Interfaces(), interfaces)) requestStop();
   }, INTERFACE_POLL_INTERVAL_MS);
 
   advertiseUntilStopped().catch((error: Error) => {

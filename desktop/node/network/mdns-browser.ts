@@ -1,25 +1,20 @@
-import { createSocket } from 'node:dgram';
-import { once } from 'node:events';
 import { isIPv4 } from 'node:net';
 import { isDeepStrictEqual } from 'node:util';
-import { Bonjour, type Browser, type Service } from 'bonjour-service';
+import { Bonjour, type Browser, type Service, type ServiceConfig } from 'bonjour-service';
 import type { Unsubscribe } from '../../../src/base/emitter';
 import type { DiscoveredService, ServiceType } from '../../../src/network/network-platform';
 import type { Clock } from '../../../src/timing/clock';
+import { getLocalAddresses } from './ipv4-interfaces';
+import { checkMdnsPort } from './mdns-port';
 
-const MDNS_PORT = 5353;
 const QUERY_INTERVAL_MS = 3000;
 /** A service that misses three queries in a row has left without a goodbye. */
 const SERVICE_TIMEOUT_MS = 10_000;
 
-/** bonjour-service has no way to report a failed bind: it would end the process. */
-async function checkMdnsPort(): Promise<void> {
-  const socket = createSocket({ type: 'udp4', reuseAddr: true });
-  try {
-    await once(socket.bind(MDNS_PORT), 'listening');
-  } finally {
-    socket.close();
-  }
+/** A client queries on one interface: by default only that of the default route, such as a VPN. */
+function createClient(interfaceAddress: string): Bonjour {
+  // These go to multicast-dns, whose options bonjour-service's types leave out.
+  return new Bonjour({ interface: interfaceAddress, bind: '0.0.0.0' } as Partial<ServiceConfig>);
 }
 
 function toDiscoveredService(service: Service): DiscoveredService {
@@ -50,7 +45,8 @@ function startQueries(
   type: ServiceType,
   onServices: (services: DiscoveredService[]) => void,
 ): Unsubscribe {
-  const bonjour = new Bonjour();
+  const clientsByAddress = new Map<string, Bonjour>();
+  let browsers: Browser[] = [];
   const entries = new Map<string, { service: DiscoveredService; seenAtMs: number }>();
   let reportedServices: DiscoveredService[] = [];
 
@@ -74,8 +70,8 @@ function startQueries(
     reportChanges();
   }
 
-  function startBrowser(): Browser {
-    return bonjour
+  function startBrowser(client: Bonjour): Browser {
+    return client
       .find({ type, protocol: 'udp' })
       .on('up', storeService)
       .on('srv-update', storeService)
@@ -83,10 +79,23 @@ function startQueries(
       .on('down', (service) => removeService(service.name));
   }
 
-  let browser = startBrowser();
+  /** Replaces the browsers, and keeps one client for each of `addresses`. */
+  function restartBrowsers(addresses: string[]): void {
+    browsers.forEach((browser) => browser.stop());
+    for (const [address, client] of clientsByAddress) {
+      if (addresses.includes(address)) continue;
+      client.destroy();
+      clientsByAddress.delete(address);
+    }
+    for (const address of addresses) {
+      if (!clientsByAddress.has(address)) clientsByAddress.set(address, createClient(address));
+    }
+    browsers = [...clientsByAddress.values()].map(startBrowser);
+  }
+
+  restartBrowsers(getLocalAddresses());
   const cancelInterval = clock.startInterval(() => {
-    browser.stop();
-    browser = startBrowser();
+    restartBrowsers(getLocalAddresses());
     for (const [name, { seenAtMs }] of entries) {
       if (clock.getTimeMs() - seenAtMs > SERVICE_TIMEOUT_MS) removeService(name);
     }
@@ -94,8 +103,7 @@ function startQueries(
 
   return () => {
     cancelInterval();
-    browser.stop();
-    bonjour.destroy();
+    restartBrowsers([]);
   };
 }
 

@@ -1,16 +1,9 @@
-import { networkInterfaces } from 'node:os';
 import type { NetworkPlatform } from '../../../src/network/network-platform';
 import type { Clock } from '../../../src/timing/clock';
+import { getLocalAddresses } from './ipv4-interfaces';
 import { advertiseService } from './mdns-advertiser';
 import { browseServices } from './mdns-browser';
 import { openNodeSocket } from './node-socket';
-
-async function getLocalAddresses(): Promise<string[]> {
-  return Object.values(networkInterfaces())
-    .flatMap((entries) => entries ?? [])
-    .filter((entry) => entry.family === 'IPv4' && !entry.internal)
-    .map((entry) => entry.address);
-}
 
 export function createNodeNetworkPlatform(clock: Clock): NetworkPlatform {
   return {
@@ -20,7 +13,7 @@ export function createNodeNetworkPlatform(clock: Clock): NetworkPlatform {
       browseServices: (type, onServices, onError) =>
         browseServices(clock, type, onServices, onError),
     },
-    getLocalAddresses,
+    getLocalAddresses: async () => getLocalAddresses(),
     // Node can neither ask for nor read a local network permission, so it never reports a denial.
     requestAccess: async () => 'granted',
     openSystemSettings() {},
