@@ -1,4 +1,4 @@
-export interface ReceivedRtpPacket {
+interface ReceivedRtpPacket {
   sequenceNumber: number;
   timestamp: number;
   checkpoint: number;

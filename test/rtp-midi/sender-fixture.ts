@@ -11,7 +11,7 @@ import { startSimulatedComputer, type SimulatedComputerOptions } from './simulat
 export const PHONE = { address: '10.0.0.2', port: 5004 };
 export const COMPUTER_ADDRESS = '10.0.0.3';
 
-export interface FixtureOptions {
+interface FixtureOptions {
   seed?: number;
   computer?: Partial<SimulatedComputerOptions>;
   /** Runs before the sender starts. */

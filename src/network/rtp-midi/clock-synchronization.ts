@@ -13,12 +13,12 @@ const RETRY_INTERVAL_AFTER_TIMEOUT_MS = 1000;
 const MAX_INITIATOR_INTERVAL_MS = 60_000;
 const MAX_ROUND_TRIP_MS = 10_000;
 
-export interface ClockSynchronization {
+interface ClockSynchronization {
   handleClockPacket: (packet: ClockPacket, receivedAtMs: number) => void;
   stopSynchronization: () => void;
 }
 
-export interface ClockSynchronizationOptions {
+interface ClockSynchronizationOptions {
   clock: Clock;
   originMs: number;
   ssrc: number;

@@ -9,7 +9,7 @@ const REFRESH_INTERVAL_MS = 5000;
 /** Marks this app's services. It ignores incoming MIDI, so no device running it is listed. */
 const APP_TXT_VALUE = 'music-instrument-theory';
 
-export interface ComputerDiscoveryOptions {
+interface ComputerDiscoveryOptions {
   network: NetworkPlatform;
   clock: Clock;
   settings: SettingsStore;

@@ -19,7 +19,7 @@ export interface DataLink {
   drainLink: (onDrained: () => void) => void;
 }
 
-export interface DataLinkOptions {
+interface DataLinkOptions {
   ssrc: number;
   remote: SocketAddress;
   onLatency: (latencyMs: number) => void;

@@ -15,7 +15,7 @@ import { createSessionController } from './session-controller';
 
 const REOPEN_DELAY_MS = 2000;
 
-export interface MidiSenderDependencies {
+interface MidiSenderDependencies {
   network: NetworkPlatform;
   clock: Clock;
   random: RandomSource;

@@ -12,7 +12,7 @@ export interface PortPair {
   closePorts: () => void;
 }
 
-export interface PortPairHandlers {
+interface PortPairHandlers {
   onDatagram: (portName: PortName, datagram: Datagram) => void;
   onError: (error: Error) => void;
 }

@@ -25,7 +25,7 @@ const EMPTY_OFF_BITS_RANGE = 0xf1;
 const ALL_NOTES_ON_RANGE = 0xf0;
 
 /** Sequence numbers here are extended: they do not wrap at 2^16. */
-export interface RecoveryJournal {
+interface RecoveryJournal {
   /** Call after `encodeJournal` for the same packet: a journal covers only earlier packets. */
   recordCommands: (commands: MidiCommand[], sequenceNumber: number, timeMs: number) => void;
   encodeJournal: (sequenceNumber: number, timeMs: number) => number[];

@@ -9,7 +9,7 @@ const HAS_JOURNAL = 0x40;
 const MAX_SHORT_LIST_LENGTH = 15;
 const ZERO_DELTA_TIME = 0;
 
-export interface RtpPacket {
+interface RtpPacket {
   /** Written modulo 2^16. */
   sequenceNumber: number;
   /** Written modulo 2^32. It is the time of every command. */

@@ -13,13 +13,13 @@ const MAX_GUARD_DELAY_MS = 1000;
  */
 const GUARD_BACKDATING_MS = 1000;
 
-export interface RtpStream {
+interface RtpStream {
   /** Sends one packet at once. Guard packets, which hold only the journal, follow it. */
   sendCommands: (commands: MidiCommand[], timeMs: number) => void;
   stopGuardPackets: () => void;
 }
 
-export interface RtpStreamOptions {
+interface RtpStreamOptions {
   clock: Clock;
   originMs: number;
   ssrc: number;

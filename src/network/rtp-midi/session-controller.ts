@@ -6,7 +6,7 @@ import { createRandomUint32, type SessionContext } from './session-context';
 import { encodeSessionPacket, parseSessionPacket, type ExchangePacket } from './session-packets';
 
 /** Keeps at most one session, and decides which invitations to accept. */
-export interface SessionController {
+interface SessionController {
   handleDatagram: (portName: PortName, datagram: Datagram) => void;
   inviteComputer: (computer: DiscoveredComputer) => void;
   /** The computer of the current session or, if that has ended, of the last. */

@@ -35,7 +35,7 @@ export interface Session {
   abandonSession: () => void;
 }
 
-export interface SessionHandlers {
+interface SessionHandlers {
   onConnection: (connection: MidiConnection) => void;
   /** The session has ended by itself, and `connection` says why. */
   onEnded: (connection: MidiConnection) => void;

@@ -25,7 +25,7 @@ const FIELDS = {
 };
 
 /** Every occurrence of each field, as tshark prints it. */
-export type DecodedPacket = Record<keyof typeof FIELDS, string[]>;
+type DecodedPacket = Record<keyof typeof FIELDS, string[]>;
 
 interface TsharkRecord {
   layers?: Record<string, string[]>;

@@ -1,17 +1,15 @@
-import path from 'node:path';
 import type { MidiSenderState } from '../../../src/network/rtp-midi/midi-sender-types';
 import type { VirtualHost } from '../network/virtual-network';
 import { readJsonLines } from './process-output';
 
 type PeerEvent = { type: 'ready' } | { type: 'midi'; hex: string } | { type: 'ended' };
 
-function startScript(host: VirtualHost, fileName: string, ...args: string[]) {
-  const scriptPath = path.join(__dirname, fileName);
+function startScript(host: VirtualHost, scriptPath: string, ...args: string[]) {
   return host.startProcess(process.execPath, '--import=tsx', scriptPath, ...args);
 }
 
 export async function startSender(host: VirtualHost) {
-  const child = startScript(host, 'sender-process.ts');
+  const child = startScript(host, require.resolve('./sender-process.ts'));
   const { waitForRecord: waitForState } = readJsonLines<MidiSenderState>(child);
   await waitForState((state) => state.connection.status === 'waiting');
 
@@ -27,7 +25,7 @@ export async function startSender(host: VirtualHost) {
 }
 
 export async function startPeer(host: VirtualHost, ipVersion: 4 | 6 = 4) {
-  const child = startScript(host, 'peer-process.ts', String(ipVersion));
+  const child = startScript(host, require.resolve('./peer-process.ts'), String(ipVersion));
   const { records, waitForRecord } = readJsonLines<PeerEvent>(child);
   await waitForRecord((event) => event.type === 'ready');
 

@@ -2,7 +2,7 @@ import type { ChildProcessWithoutNullStreams } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-export interface ProcessOutput<Record> {
+interface ProcessOutput<Record> {
   records: Record[];
   /** Resolves with the first record, past or future, that matches. Rejects if the process exits. */
   waitForRecord: (isMatch: (record: Record) => unknown) => Promise<Record>;
