@@ -1,8 +1,9 @@
 import type { NetworkPlatform } from '../../src/network/network-platform';
 import { openSqliteDatabase } from '../../src/platform/open-sqlite-database';
-import { PENDING_ADAPTER } from '../../src/services/pending-adapters';
 import type { Platform } from '../../src/services/platform';
 import type { Clock } from '../../src/timing/clock';
+import { createDesktopAudioPlatform } from './desktop-audio-platform';
+import { downloadFile } from './desktop-file-exporter';
 import { subscribeToWindowAppState } from './window-app-state';
 import { createWindowKeyboard } from './window-keyboard';
 import { acquireWindowWakeLock } from './window-wake-lock';
@@ -12,15 +13,16 @@ export function createWindowPlatform(clock: Clock, network: NetworkPlatform): Pl
     clock,
     random: Math.random,
     createUuid: () => crypto.randomUUID(),
-    audio: PENDING_ADAPTER,
+    audio: createDesktopAudioPlatform(),
     network,
     openDatabase: openSqliteDatabase,
-    exportFile: PENDING_ADAPTER,
+    exportFile: downloadFile,
     subscribeToAppState: subscribeToWindowAppState,
     acquireWakeLock: acquireWindowWakeLock,
     playHapticTick: null,
     keyboard: createWindowKeyboard(),
     pointerEventFamily: 'pointer',
+    edgeGestureWidth: 0,
     canHostJam: true,
   };
 }

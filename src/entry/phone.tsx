@@ -1,12 +1,17 @@
 import { randomUUID } from 'expo-crypto';
 import { DeviceType, deviceType } from 'expo-device';
+import { Platform } from 'react-native';
 import { openSqliteDatabase } from '../platform/open-sqlite-database';
 import { subscribeToPhoneAppState } from '../platform/phone-app-state';
 import { playPhoneHapticTick } from '../platform/phone-haptics';
 import { acquirePhoneWakeLock } from '../platform/phone-wake-lock';
-import { PENDING_ADAPTER } from '../services/pending-adapters';
+import { createPhoneAudioPlatform } from '../platform/phone-audio-platform';
+import { shareFile } from '../platform/phone-file-exporter';
+import { createPhoneNetworkPlatform } from '../platform/phone-network-platform';
 import { createSystemClock } from '../timing/clock';
 import { startApp } from './start-app';
+
+const ANDROID_BACK_GESTURE_WIDTH = 24;
 
 const clock = createSystemClock();
 const isTablet = deviceType === DeviceType.TABLET || deviceType === DeviceType.DESKTOP;
@@ -15,14 +20,15 @@ startApp({
   clock,
   random: Math.random,
   createUuid: randomUUID,
-  audio: PENDING_ADAPTER,
-  network: PENDING_ADAPTER,
+  audio: createPhoneAudioPlatform({ isTablet }),
+  network: createPhoneNetworkPlatform(clock),
   openDatabase: openSqliteDatabase,
-  exportFile: PENDING_ADAPTER,
+  exportFile: shareFile,
   subscribeToAppState: subscribeToPhoneAppState,
   acquireWakeLock: acquirePhoneWakeLock,
   playHapticTick: playPhoneHapticTick,
   keyboard: null,
   pointerEventFamily: 'touch',
+  edgeGestureWidth: Platform.OS === 'android' ? ANDROID_BACK_GESTURE_WIDTH : 0,
   canHostJam: isTablet,
 });

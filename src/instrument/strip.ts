@@ -1,4 +1,5 @@
 import { proxy, ref } from 'valtio/vanilla';
+import { createEmitter, type Subscribe } from '../base/emitter';
 import { LOCAL_CHANNEL, type NoteIdentity } from '../midi/events';
 import { hasSettingChanged } from '../settings/settings-store';
 import { getStripCells, type StripCell } from '../theory/strip-cells';
@@ -26,6 +27,8 @@ export interface Strip {
   moveInput: (inputId: InputId, position: StripPosition) => void;
   releaseInput: (inputId: InputId) => void;
   releaseAll: () => void;
+  /** Notifies of each press and move, after its sound. */
+  subscribeToPositions: Subscribe<StripPosition>;
 }
 
 export function createStrip(context: InstrumentContext): Strip {
@@ -36,6 +39,7 @@ export function createStrip(context: InstrumentContext): Strip {
   });
   const inputs = new Map<InputId, StripPosition & { velocity: number }>();
   const notesByCellIndex = new Map<number, NoteIdentity>();
+  const positions = createEmitter<StripPosition>();
   let modulation = 0;
 
   function updateModulation(timeMs: number): void {
@@ -72,16 +76,17 @@ export function createStrip(context: InstrumentContext): Strip {
     );
   }
 
-  function placeInput(inputId: InputId, position: StripPosition, velocity: number): void {
+  function positionInput(inputId: InputId, position: StripPosition, velocity: number): void {
     const timeMs = clock.getTimeMs();
     const previousCellIndex = inputs.get(inputId)?.cellIndex;
     inputs.set(inputId, { ...position, velocity });
     updateModulation(timeMs);
-    if (position.cellIndex === previousCellIndex) return;
-
-    strikeCell(position.cellIndex, velocity, timeMs);
-    if (previousCellIndex !== undefined) endNoteUnlessHeld(previousCellIndex, timeMs);
-    publishHeldCells();
+    if (position.cellIndex !== previousCellIndex) {
+      strikeCell(position.cellIndex, velocity, timeMs);
+      if (previousCellIndex !== undefined) endNoteUnlessHeld(previousCellIndex, timeMs);
+      publishHeldCells();
+    }
+    positions.emit(position);
   }
 
   function releaseInput(inputId: InputId): void {
@@ -106,12 +111,13 @@ export function createStrip(context: InstrumentContext): Strip {
 
   return {
     state,
-    pressCell: placeInput,
+    pressCell: positionInput,
     moveInput(inputId, position) {
       const input = inputs.get(inputId);
-      if (input) placeInput(inputId, position, input.velocity);
+      if (input) positionInput(inputId, position, input.velocity);
     },
     releaseInput,
     releaseAll,
+    subscribeToPositions: positions.subscribe,
   };
 }

@@ -1,4 +1,4 @@
-import { createSoundEngine } from './pending-adapters';
+import { createSoundEngine } from '../audio/create-sound-engine';
 import type { SoundEngine } from '../audio/sound-engine';
 import { createAccompaniment, type Accompaniment } from '../instrument/accompaniment';
 import { createInstrument, type Instrument } from '../instrument/instrument';

@@ -1,11 +1,26 @@
+import { subscribe } from 'valtio/vanilla';
 import { createCoreServices, type CoreServices } from './core-services';
+import { createRecordingServices, type RecordingServices } from './create-recording-services';
 import type { Platform } from './platform';
 import { startSound } from './start-sound';
+import { createTour, type Tour } from './tour';
 
-export type Services = CoreServices;
+export interface Services extends CoreServices {
+  recordings: RecordingServices;
+  tour: Tour;
+}
 
 export function createServices(platform: Platform): Services {
   const core = createCoreServices(platform);
   startSound(core);
-  return core;
+  const recordings = createRecordingServices(core);
+
+  // Two accompaniments at once would clash, so playing along replaces the progression guide.
+  subscribe(recordings.player.state, () => {
+    const { guide } = core.instrument;
+    if (recordings.player.state.isPlayingAlong && guide.state.progression)
+      guide.chooseProgression(null);
+  });
+
+  return { ...core, recordings, tour: createTour(core, recordings.draft) };
 }

@@ -1,4 +1,4 @@
-import type { AudioPlatform } from './pending-adapters';
+import type { AudioPlatform } from '../audio/audio-platform';
 import type { AppState } from '../base/app-state';
 import type { Subscribe } from '../base/emitter';
 import type { FileExporter } from '../base/file-exporter';
@@ -27,5 +27,7 @@ export interface Platform {
   keyboard: Keyboard | null;
   /** Which of React Native's event families reports fingers, the mouse and pens here. */
   pointerEventFamily: 'touch' | 'pointer';
+  /** The width in points of the system's back-gesture zone at each side of the screen. */
+  edgeGestureWidth: number;
   canHostJam: boolean;
 }

@@ -1,8 +1,8 @@
 import type { AppState } from '../../src/base/app-state';
 import { createEmitter } from '../../src/base/emitter';
 import type { ExportedFile } from '../../src/base/file-exporter';
-import { PENDING_ADAPTER } from '../../src/services/pending-adapters';
 import type { Platform } from '../../src/services/platform';
+import { createFakeAudioPlatform } from './fake-audio-platform';
 import { createFakeClock, type FakeClock } from './fake-clock';
 import { openMemoryDatabase } from './memory-database';
 import { createMemoryNetwork } from './memory-network';
@@ -21,7 +21,7 @@ export async function createFakePlatform({
 }: FakePlatformOverrides = {}) {
   const appStates = createEmitter<AppState>();
   const database = await openMemoryDatabase();
-  const audio = PENDING_ADAPTER;
+  const audio = createFakeAudioPlatform(clock);
   const memoryNetwork = createMemoryNetwork(clock);
   const networkDevice = memoryNetwork.addDevice('192.168.1.10');
   const exportedFiles: ExportedFile[] = [];
@@ -43,6 +43,7 @@ export async function createFakePlatform({
     playHapticTick: () => void (counters.hapticTickCount += 1),
     keyboard: null,
     pointerEventFamily: 'touch',
+    edgeGestureWidth: 0,
     canHostJam: false,
     ...overrides,
   };

@@ -1,0 +1,95 @@
+import type { EdgeInsets } from 'react-native-safe-area-context';
+import { clampNumber } from '../../../base/clamp-number';
+import { MIN_TOUCH_TARGET, spacing } from '../../../ui/tokens';
+import { layOutPads, type PadsLayout } from './pads-layout';
+import { createRectAllocator, expandRect, type Rect } from './rect';
+import { layOutTopBar, type FormFactor, type TopBarLayout } from './top-bar-layout';
+
+export interface PlayLayoutOptions {
+  width: number;
+  height: number;
+  insets: EdgeInsets;
+  /** The width of the system's back-gesture zone at each side of the screen. */
+  edgeGestureWidth: number;
+  hasKeyboard: boolean;
+  hasAccompanimentBar: boolean;
+  /** A tablet always shows the panel. */
+  isTheoryPanelOpen: boolean;
+}
+
+/** Where everything on Play is. Drawing and hit testing both use it. */
+export interface PlayLayout {
+  formFactor: FormFactor;
+  /** The window without its safe-area insets and margins. */
+  content: Rect;
+  topBar: TopBarLayout;
+  accompanimentBar: Rect | null;
+  theoryPanel: Rect | null;
+  pads: PadsLayout;
+  strip: Rect;
+}
+
+const GAP = spacing.medium;
+const MIN_TABLET_WIDTH = 720;
+const MIN_TABLET_HEIGHT = 600;
+const MIN_LANDSCAPE_WIDTH = 560;
+const MIN_PAD_ROW_HEIGHT = 84;
+const MIN_STRIP_HEIGHT = 56;
+
+export function computePlayLayout(options: PlayLayoutOptions): PlayLayout {
+  const formFactor = getFormFactor(options);
+  const content = getContentRect(options, formFactor);
+  const rows = createRectAllocator(content, GAP);
+
+  const topBar = layOutTopBar(rows, formFactor, options.hasKeyboard);
+  const tabletPanel =
+    formFactor === 'tablet' ? rows.takeTop(clampNumber(content.height * 0.19, 130, 200)) : null;
+  const accompanimentBar = options.hasAccompanimentBar ? rows.takeTop(MIN_TOUCH_TARGET) : null;
+
+  // The pads take what the strip's half of the screen leaves, within their own limits.
+  const padRowCount = formFactor === 'portrait' ? 2 : 1;
+  const freeHeight = rows.getRemainder().height - content.height / 2 - GAP * padRowCount;
+  const padRowHeight = clampNumber(freeHeight / padRowCount, ...getPadRowHeightRange(formFactor));
+  const pads = layOutPads(
+    rows.takeTop(padRowHeight * padRowCount + GAP * (padRowCount - 1)),
+    padRowCount,
+  );
+
+  const phonePanelHeight = Math.min(
+    formFactor === 'portrait' ? 250 : 130,
+    rows.getRemainder().height - MIN_STRIP_HEIGHT - GAP,
+  );
+  const theoryPanel =
+    tabletPanel ?? (options.isTheoryPanelOpen ? rows.takeTop(phonePanelHeight) : null);
+  const strip = expandRect(
+    rows.getRemainder(),
+    -Math.max(options.edgeGestureWidth - content.x, 0),
+    0,
+  );
+
+  return { formFactor, content, topBar, accompanimentBar, theoryPanel, pads, strip };
+}
+
+function getFormFactor({ width, height }: PlayLayoutOptions): FormFactor {
+  if (width >= MIN_TABLET_WIDTH && height >= MIN_TABLET_HEIGHT) return 'tablet';
+  return width >= MIN_LANDSCAPE_WIDTH && width > height ? 'landscape' : 'portrait';
+}
+
+function getContentRect(options: PlayLayoutOptions, formFactor: FormFactor): Rect {
+  const { width, height, insets, edgeGestureWidth } = options;
+  const margin = formFactor === 'tablet' ? spacing.large : spacing.medium;
+  // In portrait the buttons need the whole width, so only the strip avoids the gesture zone.
+  const sideMargin = Math.max(
+    margin,
+    insets.left,
+    insets.right,
+    formFactor === 'portrait' ? 0 : edgeGestureWidth,
+  );
+  const top = insets.top + margin;
+  const bottom = Math.max(insets.bottom, margin);
+  return { x: sideMargin, y: top, width: width - 2 * sideMargin, height: height - top - bottom };
+}
+
+function getPadRowHeightRange(formFactor: FormFactor): [number, number] {
+  return formFactor === 'tablet' ? [132, 200] : [MIN_PAD_ROW_HEIGHT, 120];
+}

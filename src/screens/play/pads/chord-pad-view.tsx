@@ -1,0 +1,120 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { clampNumber } from '../../../base/clamp-number';
+import { DEFAULT_VELOCITY } from '../../../midi/events';
+import type { Chord } from '../../../theory/chords';
+import { Numeral } from '../../../ui/numeral';
+import { colors, getDegreePalette, radii, spacing } from '../../../ui/tokens';
+import { useServices } from '../../services-context';
+import { useProxySelector } from '../../use-proxy-selector';
+import { createActivationInput } from '../instrument-input';
+import { KeyCap } from '../key-cap';
+import type { Rect } from '../layout/rect';
+import { LAYERS } from '../surface/pointer-tracker';
+import { SurfaceControl } from '../surface/surface-control';
+import { SurfaceText } from '../surface/surface-text';
+import { useReleaseFade } from '../use-release-fade';
+
+interface ChordPadViewProps {
+  chord: Chord;
+  rect: Rect;
+  keyLabel: string | undefined;
+}
+
+/** A key cap needs a corner that the numeral does not reach. */
+const MIN_KEY_CAP_PAD_WIDTH = 72;
+
+export const ChordPadView = memo(function ChordPadView({
+  chord,
+  rect,
+  keyLabel,
+}: ChordPadViewProps): ReactElement {
+  const services = useServices();
+  const { chordPads, soundingChord, guide } = services.instrument;
+  const { degree } = chord.specification;
+  const isSounding = useProxySelector(
+    soundingChord.state,
+    (state) => state.chord?.specification.degree === degree,
+  );
+  const isLatched = useProxySelector(chordPads.state, (state) => state.latchedDegree === degree);
+  const isNext = useProxySelector(
+    guide.state,
+    (state) => !state.isLooping && state.progression?.steps[state.nextStepIndex]?.degree === degree,
+  );
+  const fadeStyle = useReleaseFade(isSounding);
+  const { vivid } = getDegreePalette(degree);
+  const tagText = (isNext && 'Next') || (isLatched && 'Held');
+
+  return (
+    <SurfaceControl
+      testID={`chord-pad-${degree}`}
+      accessibilityLabel={`${chord.description}, chord ${degree}${tagText ? `, ${tagText.toLowerCase()}` : ''}`}
+      rect={rect}
+      layer={LAYERS.instrument}
+      isOn={isSounding}
+      onActivate={() =>
+        chordPads.pressPad(createActivationInput(services), degree, DEFAULT_VELOCITY)
+      }
+      style={[styles.shape, styles.pad, { backgroundColor: vivid }]}
+    >
+      <Animated.View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.shape,
+          styles.highlight,
+          { borderColor: vivid, boxShadow: `0 0 20px ${vivid}aa` },
+          fadeStyle,
+        ]}
+      />
+      {isNext && <View style={[StyleSheet.absoluteFill, styles.shape, styles.nextOutline]} />}
+      <Numeral
+        numeral={chord.numeral}
+        fontSize={getNumeralFontSize(chord, rect)}
+        color={colors.inverseText}
+      />
+      <SurfaceText
+        color={colors.inverseText}
+        style={{ fontSize: clampNumber(Math.min(rect.height * 0.2, rect.width * 0.22), 12, 19) }}
+      >
+        {chord.symbol}
+      </SurfaceText>
+      {keyLabel !== undefined && rect.width >= MIN_KEY_CAP_PAD_WIDTH && (
+        <KeyCap label={keyLabel} style={styles.keyCap} />
+      )}
+      {tagText && (
+        <View style={styles.tag}>
+          <SurfaceText allowFontScaling={false} style={styles.tagText}>
+            {tagText}
+          </SurfaceText>
+        </View>
+      )}
+    </SurfaceControl>
+  );
+});
+
+/** Shrinks a long numeral such as ♭VIImaj7 to the pad's width. */
+function getNumeralFontSize(chord: Chord, rect: Rect): number {
+  const { base, suffix } = chord.numeral;
+
+  const widthInEm = base.length * 0.5 + suffix.length * 0.33;
+  return Math.min(rect.height * 0.44, 44, (rect.width - spacing.large) / widthInEm);
+}
+
+const styles = StyleSheet.create({
+  shape: { borderRadius: 4, borderTopLeftRadius: radii.medium, borderTopRightRadius: radii.medium },
+  pad: { alignItems: 'center', justifyContent: 'center' },
+  highlight: { borderWidth: 3, backgroundColor: '#fffefa' },
+  nextOutline: { borderWidth: 3, borderColor: colors.text },
+  keyCap: { position: 'absolute', top: spacing.small, left: spacing.small },
+  tag: {
+    position: 'absolute',
+    top: -7,
+    paddingHorizontal: spacing.small,
+    borderRadius: radii.small,
+    borderWidth: 1.5,
+    borderColor: colors.text,
+    backgroundColor: colors.background,
+  },
+  tagText: { fontSize: 10 },
+});

@@ -1,0 +1,131 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { clampNumber } from '../../../base/clamp-number';
+import { getElement } from '../../../base/get-element';
+import {
+  CHORD_QUALITIES,
+  CHORD_QUALITY_IDS,
+  isQualityInKey,
+} from '../../../theory/chord-qualities';
+import { buildChord, type Chord } from '../../../theory/chords';
+import { colors, getDegreePalette, radii, spacing } from '../../../ui/tokens';
+import { useServices } from '../../services-context';
+import type { PlayLayout } from '../layout/play-layout';
+import {
+  expandRect,
+  getBottom,
+  getCenter,
+  getRight,
+  splitIntoColumns,
+  splitIntoRows,
+  type Rect,
+} from '../layout/rect';
+import { LAYERS } from '../surface/pointer-tracker';
+import { SurfaceButton } from '../surface/surface-button';
+import { SurfacePanel } from '../surface/surface-panel';
+import { SurfaceText } from '../surface/surface-text';
+
+interface QualitySelectorProps {
+  /** The pad's current chord. */
+  chord: Chord;
+  layout: PlayLayout;
+  onClose: () => void;
+}
+
+const OPTION_WIDTH = 112;
+const OPTION_HEIGHT = 52;
+const PADDING = spacing.medium;
+const GAP = spacing.small;
+/** The seven qualities and Reset. */
+const OPTION_COUNT = CHORD_QUALITY_IDS.length + 1;
+
+/** Opens beneath the pads, which stay playable so that a choice can be heard. */
+export function QualitySelector({ chord, layout, onClose }: QualitySelectorProps): ReactElement {
+  const { padChords } = useServices().instrument;
+  const { scale, degree } = chord.specification;
+  const { pad, qualityButton } = getElement(layout.pads.pads, degree - 1);
+  const { panelRect, optionRects } = layOutSelector(layout, pad);
+  const palette = getDegreePalette(degree);
+  const options = CHORD_QUALITY_IDS.map((quality) => ({
+    quality,
+    isInKey: isQualityInKey(scale, degree, quality),
+  })).sort((first, second) => Number(second.isInKey) - Number(first.isInKey));
+
+  return (
+    <>
+      <SurfacePanel
+        rect={panelRect}
+        exemptRects={[pad, expandRect(qualityButton, 0, GAP)]}
+        onDismiss={onClose}
+      />
+      {options.map(({ quality, isInKey }, index) => {
+        const { label } = CHORD_QUALITIES[quality];
+        const { symbol } = buildChord({ ...chord.specification, quality });
+        const isSelected = quality === chord.specification.quality;
+        const restingColors = isInKey
+          ? { background: palette.middle, label: colors.text, detail: colors.text }
+          : { background: colors.raised, label: colors.text, detail: colors.secondaryText };
+        const optionColors = isSelected
+          ? { background: colors.text, label: colors.inverseText, detail: colors.inverseText }
+          : restingColors;
+        return (
+          <SurfaceButton
+            key={quality}
+            testID={`quality-option-${quality}`}
+            accessibilityLabel={`${label}, ${isInKey ? symbol : 'outside the key'}`}
+            isOn={isSelected}
+            rect={getElement(optionRects, index)}
+            layer={LAYERS.overlayButton}
+            onPress={() => {
+              padChords.chooseQuality(degree, quality);
+              onClose();
+            }}
+            style={[styles.option, { backgroundColor: optionColors.background }]}
+          >
+            <SurfaceText color={optionColors.label}>{label}</SurfaceText>
+            <SurfaceText variant="caption" color={optionColors.detail} style={styles.detail}>
+              {isInKey ? symbol : 'outside the key'}
+            </SurfaceText>
+          </SurfaceButton>
+        );
+      })}
+      <SurfaceButton
+        testID="reset-chords-button"
+        accessibilityLabel="Reset chords"
+        rect={getElement(optionRects, OPTION_COUNT - 1)}
+        layer={LAYERS.overlayButton}
+        onPress={() => {
+          padChords.resetQualities();
+          onClose();
+        }}
+        style={styles.option}
+      >
+        <RotateCcw aria-hidden size={16} color={colors.text} />
+        <SurfaceText style={styles.detail}>Reset chords</SurfaceText>
+      </SurfaceButton>
+    </>
+  );
+}
+
+function layOutSelector(
+  { formFactor, content, pads }: PlayLayout,
+  pad: Rect,
+): { panelRect: Rect; optionRects: Rect[] } {
+  const columnCount = formFactor === 'portrait' ? 3 : 4;
+  const rowCount = Math.ceil(OPTION_COUNT / columnCount);
+  const width = Math.min(columnCount * (OPTION_WIDTH + GAP) - GAP + 2 * PADDING, content.width);
+  const height = rowCount * (OPTION_HEIGHT + GAP) - GAP + 2 * PADDING;
+  const x = clampNumber(getCenter(pad).x - width / 2, content.x, getRight(content) - width);
+  const y = Math.min(getBottom(pads.bounds) + GAP, getBottom(content) - height);
+  const panelRect = { x, y, width, height };
+  const optionRects = splitIntoRows(expandRect(panelRect, -PADDING), rowCount, GAP).flatMap((row) =>
+    splitIntoColumns(row, columnCount, GAP),
+  );
+  return { panelRect, optionRects };
+}
+
+const styles = StyleSheet.create({
+  option: { flexDirection: 'column', gap: spacing.hairline, borderRadius: radii.small },
+  detail: { fontSize: 12 },
+});

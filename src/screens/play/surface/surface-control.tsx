@@ -1,0 +1,81 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import { formatSpokenText } from '../../../theory/note-names';
+import { colors, spacing } from '../../../ui/tokens';
+import { getRectStyle, type Point, type Rect } from '../layout/rect';
+import { useIsReachable } from './surface-context';
+
+export interface SurfaceControlProps extends Pick<
+  ViewProps,
+  'testID' | 'aria-expanded' | 'aria-disabled'
+> {
+  accessibilityLabel: string;
+  rect: Rect;
+  layer: number;
+  /** The top left of the parent view, if that is not the surface. */
+  origin?: Point;
+  /** For a toggle, a selected option, or a cell or pad that sounds. */
+  isOn?: boolean;
+  /** A screen reader's double tap, or Enter while the control has the focus. */
+  onActivate: () => void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** Props that only a browser or only Android reads, and that React Native's types lack. */
+interface ExtraViewProps {
+  'aria-pressed': boolean | undefined;
+  onClick: (event: { nativeEvent: { detail?: number } }) => void;
+}
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+
+/** What makes a control on the surface work without raw pointers: by screen reader and keyboard. */
+export function SurfaceControl({
+  accessibilityLabel,
+  rect,
+  layer,
+  origin,
+  isOn,
+  onActivate,
+  style,
+  ...viewProps
+}: SurfaceControlProps): ReactElement {
+  const isReachable = useIsReachable(rect, layer);
+  const [isHovered, setHovered] = useState(false);
+  const extraProps: ExtraViewProps = {
+    'aria-pressed': isOn,
+    // A click with a count comes from a pointer, which the hit region has handled already.
+    onClick: ({ nativeEvent }) => !nativeEvent.detail && onActivate(),
+  };
+
+  return (
+    <View
+      accessible
+      role="button"
+      aria-label={formatSpokenText(accessibilityLabel)}
+      aria-hidden={!isReachable}
+      accessibilityState={{ selected: isOn }}
+      tabIndex={isReachable ? 0 : -1}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={onActivate}
+      onAccessibilityTap={onActivate}
+      onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType !== 'touch')}
+      onPointerLeave={() => setHovered(false)}
+      style={[
+        getRectStyle(rect, origin),
+        styles.control,
+        { zIndex: layer },
+        style,
+        isHovered && isReachable && styles.hovered,
+      ]}
+      {...extraProps}
+      {...viewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { cursor: 'pointer', outlineColor: colors.text, outlineOffset: spacing.hairline / 2 },
+  hovered: { filter: 'brightness(1.15)' },
+});

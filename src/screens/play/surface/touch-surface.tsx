@@ -1,0 +1,76 @@
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useServices } from '../../services-context';
+import { createPointerEventProps } from './pointer-event-props';
+import { createPointerTracker } from './pointer-tracker';
+import { SurfaceContext, type Surface } from './surface-context';
+import { createTouchEventProps } from './touch-event-props';
+
+interface TouchSurfaceProps extends Omit<Surface, 'tracker'> {
+  children: ReactNode;
+}
+
+/**
+ * The one view that receives Play's pointers. A `Pressable` serves a single finger, and Android
+ * sends every finger to the view that the first one hit, so controls register hit regions instead.
+ */
+export function TouchSurface({
+  coveredX,
+  enabledRects,
+  children,
+}: TouchSurfaceProps): ReactElement {
+  const { platform } = useServices();
+  const [tracker] = useState(createPointerTracker);
+  const surface = useMemo(
+    () => ({ tracker, coveredX, enabledRects }),
+    [tracker, coveredX, enabledRects],
+  );
+  const usesTouchEvents = platform.pointerEventFamily === 'touch';
+  const eventProps = useMemo(
+    () => (usesTouchEvents ? createTouchEventProps(tracker) : createPointerEventProps(tracker)),
+    [tracker, usesTouchEvents],
+  );
+  const isScreenReaderEnabled = useScreenReaderEnabled();
+
+  useEffect(() => {
+    tracker.setCoveredX(coveredX);
+    if (coveredX !== Infinity) tracker.abandonPointers();
+  }, [tracker, coveredX]);
+  useEffect(
+    () =>
+      platform.subscribeToAppState(
+        (appState) => appState !== 'active' && tracker.abandonPointers(),
+      ),
+    [platform, tracker],
+  );
+
+  // A phone drops the remaining events of a touch whose target view is removed, which would leave
+  // a note stuck, so the surface is always the target. That also stops TalkBack's explore by touch,
+  // and a screen reader sends no raw touches.
+  const isOnlyTarget = usesTouchEvents && !isScreenReaderEnabled;
+  return (
+    <View
+      testID="play-surface"
+      role="main"
+      style={[styles.surface, isOnlyTarget && styles.onlyTarget]}
+      {...eventProps}
+    >
+      <SurfaceContext value={surface}>{children}</SurfaceContext>
+    </View>
+  );
+}
+
+function useScreenReaderEnabled(): boolean {
+  const [isEnabled, setEnabled] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isScreenReaderEnabled().then(setEnabled);
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setEnabled);
+    return () => subscription?.remove();
+  }, []);
+  return isEnabled;
+}
+
+const styles = StyleSheet.create({
+  surface: { flex: 1, touchAction: 'none', userSelect: 'none' },
+  onlyTarget: { pointerEvents: 'box-only' },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSnapshot } from 'valtio';
+import { colors } from '../../../ui/tokens';
+import { useKeyLabels } from '../../keyboard/use-key-labels';
+import { formatDuration } from '../../../base/format-duration';
+import { useServices } from '../../services-context';
+import type { Rect } from '../layout/rect';
+import { SurfaceButton } from '../surface/surface-button';
+import { SurfaceText } from '../surface/surface-text';
+
+/** The text colour falls just short of 4.5:1 on the recording colour. */
+const RECORDING_LABEL_COLOR = '#ffffff';
+
+export function RecordButton({ rect }: { rect: Rect }): ReactElement {
+  const { recorder } = useServices().recordings;
+  const { isRecording, elapsedSeconds } = useSnapshot(recorder.state);
+  const getKeyLabel = useKeyLabels();
+  return (
+    <SurfaceButton
+      testID="record-button"
+      accessibilityLabel={isRecording ? 'Stop recording' : 'Record'}
+      isOn={isRecording}
+      rect={rect}
+      keyLabel={getKeyLabel('Space')}
+      onPress={recorder.toggleRecording}
+      style={isRecording && styles.recordingButton}
+    >
+      <View style={[styles.symbol, isRecording && styles.stopSymbol]} />
+      <SurfaceText color={isRecording ? RECORDING_LABEL_COLOR : colors.text} style={styles.label}>
+        {isRecording ? formatDuration(elapsedSeconds) : 'Rec'}
+      </SurfaceText>
+    </SurfaceButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  recordingButton: { backgroundColor: colors.recording },
+  symbol: { width: 11, height: 11, borderRadius: 6, backgroundColor: '#ff4d57' },
+  stopSymbol: { borderRadius: 3, backgroundColor: RECORDING_LABEL_COLOR },
+  label: { flexShrink: 1, fontSize: 14, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,112 @@
+import ListMusic from 'lucide-react-native/icons/list-music';
+import Metronome from 'lucide-react-native/icons/metronome';
+import SettingsIcon from 'lucide-react-native/icons/settings';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSnapshot } from 'valtio';
+import { toggleSetting } from '../../../settings/settings-actions';
+import { colors } from '../../../ui/tokens';
+import { useKeyLabels } from '../../keyboard/use-key-labels';
+import { openSheet } from '../../open-sheet';
+import { useServices } from '../../services-context';
+import { useProxySelector } from '../../use-proxy-selector';
+import type { PlayLayout } from '../layout/play-layout';
+import { BarButton } from './bar-button';
+import { BeatIndicator } from './beat-indicator';
+import { HelpMenu } from './help-menu';
+import { Readout } from './readout';
+import { RecordButton } from './record-button';
+import { SetupButton } from './setup-button';
+
+interface TopBarProps {
+  layout: PlayLayout;
+  onToggleTheoryPanel: () => void;
+}
+
+export const TopBar = memo(function TopBar({
+  layout,
+  onToggleTheoryPanel,
+}: TopBarProps): ReactElement {
+  const { settings, instrument, recordings } = useServices();
+  const { arpOn, metronomeOn } = useSnapshot(settings.state);
+  const { isLatchEnabled } = useSnapshot(instrument.chordPads.state);
+  const hasUnsavedRecording = useProxySelector(
+    recordings.library.state,
+    (state) => state.unsavedRecordings.length > 0,
+  );
+  const getKeyLabel = useKeyLabels();
+  const { topBar, formFactor } = layout;
+
+  return (
+    <>
+      <RecordButton rect={topBar.record} />
+      <BarButton
+        testID="arp-button"
+        label="Arp"
+        accessibilityLabel="Arpeggiator"
+        isOn={arpOn}
+        rect={topBar.arpeggiator}
+        keyLabel={getKeyLabel('KeyP')}
+        onPress={() => toggleSetting(settings, 'arpOn')}
+      />
+      <BarButton
+        testID="chord-latch-button"
+        label="Hold"
+        accessibilityLabel="Hold the last chord"
+        isOn={isLatchEnabled}
+        rect={topBar.latch}
+        onPress={() => instrument.chordPads.setLatchEnabled(!isLatchEnabled)}
+      />
+      <BarButton
+        testID="metronome-button"
+        accessibilityLabel="Metronome"
+        icon={Metronome}
+        isOn={metronomeOn}
+        rect={topBar.metronome}
+        onPress={() => toggleSetting(settings, 'metronomeOn')}
+      />
+      {formFactor === 'tablet' ? (
+        <BeatIndicator rect={topBar.readout} />
+      ) : (
+        <Readout
+          rect={topBar.readout}
+          isCentered={formFactor === 'landscape'}
+          isTheoryPanelOpen={layout.theoryPanel !== null}
+          onPress={onToggleTheoryPanel}
+        />
+      )}
+      <SetupButton rect={topBar.setup} />
+      <BarButton
+        testID="recordings-button"
+        accessibilityLabel={hasUnsavedRecording ? 'Recordings, one is not saved' : 'Recordings'}
+        icon={ListMusic}
+        rect={topBar.recordings}
+        onPress={() => openSheet('/recordings')}
+      >
+        {hasUnsavedRecording && <View style={styles.warningDot} />}
+      </BarButton>
+      {topBar.help && <HelpMenu rect={topBar.help} />}
+      {topBar.settings && (
+        <BarButton
+          testID="settings-button"
+          accessibilityLabel="Settings"
+          icon={SettingsIcon}
+          rect={topBar.settings}
+          onPress={() => openSheet('/settings')}
+        />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  warningDot: {
+    position: 'absolute',
+    top: 6,
+    right: 6,
+    width: 9,
+    height: 9,
+    borderRadius: 5,
+    backgroundColor: colors.warning,
+  },
+});
