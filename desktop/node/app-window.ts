@@ -1,6 +1,4 @@
-import { spawn } from 'node:child_process';
-import type { EventEmitter } from 'node:events';
-import { existsSync } from 'node:fs';
+import { type ChildProcess, spawn } from 'node:child_process';
 import { homedir } from 'node:os';
 import path from 'node:path';
 import getEnvironmentPaths from 'env-paths';
@@ -8,9 +6,7 @@ import { getWindowArguments } from './browser-arguments';
 import { findBrowser } from './browser-finder';
 import { DESKTOP_URL } from './desktop-address';
 import { INSTANCE_NAME } from './single-instance';
-import { watchWindowClose } from './window-lifetime';
 
-const FIRST_WINDOW_SIZE_ARGUMENT = '--window-size=1180,820';
 const MAX_ERROR_OUTPUT_LENGTH = 2000;
 
 function hasDisplay(): boolean {
@@ -27,12 +23,12 @@ function getProfileDirectory(browserPath: string): string {
   return path.join(dataDirectory, 'browser-profile');
 }
 
-function reportMissingWindow(reason: string): void {
+function reportMissingWindow(reason: string): undefined {
   console.warn(`${reason}\nThe app has no window, but is still served at ${DESKTOP_URL}`);
 }
 
 /** Opens the app's window, or prints why it cannot. The window closes when this process exits. */
-export function openAppWindow(bridge: EventEmitter, onClose: () => void): void {
+export function openAppWindow(): ChildProcess | undefined {
   const browserPath = findBrowser();
   if (!browserPath) {
     return reportMissingWindow(
@@ -47,8 +43,6 @@ export function openAppWindow(bridge: EventEmitter, onClose: () => void): void {
     profileDirectory,
     process.getuid?.() === 0,
   );
-  // On later launches the browser restores the size that the user chose.
-  if (!existsSync(profileDirectory)) browserArguments.push(FIRST_WINDOW_SIZE_ARGUMENT);
 
   const browser = spawn(browserPath, browserArguments, { stdio: ['ignore', 'ignore', 'pipe'] });
   process.once('exit', () => browser.kill());
@@ -63,8 +57,5 @@ export function openAppWindow(bridge: EventEmitter, onClose: () => void): void {
     if (exitCode)
       reportMissingWindow(`${errorOutput}\n${browserPath} failed with code ${exitCode}.`);
   });
-  watchWindowClose(browser, bridge, () => {
-    browser.kill();
-    onClose();
-  });
+  return browser;
 }

@@ -16,6 +16,7 @@ export function getWindowArguments(
   return [
     `--app=${url}`,
     `--user-data-dir=${profileDirectory}`,
+    '--window-size=1180,820',
     '--autoplay-policy=no-user-gesture-required',
     '--no-first-run',
     '--no-default-browser-check',

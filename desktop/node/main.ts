@@ -6,6 +6,7 @@ import { DESKTOP_PORT, DESKTOP_URL } from './desktop-address';
 import { BUILD_DIRECTORY, buildIfOutdated } from './desktop-build';
 import { startDesktopServer } from './desktop-server';
 import { attachNetworkBridge } from './network/network-bridge';
+import { watchWindowClose } from './window-lifetime';
 
 runCommand(async () => {
   const { values } = parseArgs({ options: { 'no-window': { type: 'boolean' } } });
@@ -18,5 +19,6 @@ runCommand(async () => {
     },
   });
   console.log(`Desktop app: ${DESKTOP_URL}`);
-  if (!values['no-window']) openAppWindow(bridge, () => process.exit());
+  const browser = values['no-window'] ? undefined : openAppWindow();
+  if (browser) watchWindowClose(browser, bridge, () => process.exit());
 });

@@ -25,6 +25,9 @@
         display: flex;
         height: 100%;
       }
+      #root:empty {
+        background: url('/icon.png') center / 160px no-repeat;
+      }
     </style>
   </head>
   <body>

@@ -1,12 +1,15 @@
 import type { ChildProcess } from 'node:child_process';
+import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as delay } from 'node:timers/promises';
-import { exitWithChild, spawnExpo } from '../expo/expo-process';
+import { exitWithChild, EXPO_ENVIRONMENT, spawnExpo } from '../expo/expo-process';
 import { REPOSITORY_ROOT } from '../repository-root';
 
 const POLL_INTERVAL_MS = 200;
 /** Metro's own address is another origin, with another database, so it is not shown. */
 const HIDDEN_OUTPUT_PATTERN = /^(Waiting on|Skipping \w+ setup|\s*$)/;
+/** Without key commands nobody can open React Native DevTools, so this skips its download. */
+const HEADLESS_ENVIRONMENT = { ...EXPO_ENVIRONMENT, EXPO_UNSTABLE_HEADLESS: '1' };
 
 async function waitUntilServing(port: number): Promise<void> {
   const isServing = (): Promise<boolean> =>
@@ -28,16 +31,17 @@ function printOutput(expo: ChildProcess, label: string): void {
 
 /** Starts the phone's dev server, which owns the terminal for its QR code and key commands. */
 export async function startPhoneMetro(port: number): Promise<void> {
-  exitWithChild(spawnExpo(REPOSITORY_ROOT, ['start', '--dev-client', `--port=${port}`]));
+  const env = process.stdout.isTTY ? EXPO_ENVIRONMENT : HEADLESS_ENVIRONMENT;
+  exitWithChild(spawnExpo(REPOSITORY_ROOT, ['start', '--dev-client', `--port=${port}`], { env }));
   await waitUntilServing(port);
 }
 
 /** Starts the dev server of the `desktop` or `dev` workspace on loopback. */
 export async function startWorkspaceMetro(workspaceName: string, port: number): Promise<void> {
   const expo = spawnExpo(
-    `${REPOSITORY_ROOT}/${workspaceName}`,
+    path.join(REPOSITORY_ROOT, workspaceName),
     ['start', '--localhost', `--port=${port}`],
-    ['ignore', 'pipe', 'pipe'],
+    { env: HEADLESS_ENVIRONMENT, stdio: ['ignore', 'pipe', 'pipe'] },
   );
   exitWithChild(expo);
   printOutput(expo, workspaceName);

@@ -12,7 +12,7 @@ const PREFERRED_PHONE_PORT = 8081;
 runCommand(async () => {
   const phonePort = await getPort({ port: PREFERRED_PHONE_PORT });
   const desktopMetroPort = await getPort({ host: '127.0.0.1' });
-  const { bridge } = await startDesktopServer({
+  await startDesktopServer({
     port: DESKTOP_PORT,
     attachBridge: attachNetworkBridge,
     async createContentHandler() {
@@ -27,5 +27,5 @@ runCommand(async () => {
   console.log(`\nDesktop app:      ${DESKTOP_URL} (the first load takes about a minute)`);
   console.log(`Phone dev server: http://localhost:${phonePort} (for a development build)`);
   console.log('Press Ctrl+C to stop.\n');
-  openAppWindow(bridge, () => console.log(`The window closed. Still serving ${DESKTOP_URL}`));
+  openAppWindow();
 });

@@ -1,4 +1,4 @@
-import { type ChildProcess, spawn, type StdioOptions } from 'node:child_process';
+import { type ChildProcess, spawn, type SpawnOptions } from 'node:child_process';
 
 export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 
@@ -7,8 +7,6 @@ export const EXPO_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
   EXPO_UNSTABLE_BONJOUR: '0',
-  // Otherwise the dev server downloads the standalone React Native DevTools at start.
-  EXPO_UNSTABLE_HEADLESS: '1',
   // Otherwise the dev server writes a tsconfig.json into each workspace.
   EXPO_NO_TYPESCRIPT_SETUP: '1',
 };
@@ -17,12 +15,13 @@ export const EXPO_ENVIRONMENT = {
 export function spawnExpo(
   projectDirectory: string,
   expoArguments: string[],
-  stdio: StdioOptions = 'inherit',
+  options: SpawnOptions = {},
 ): ChildProcess {
   const expo = spawn(process.execPath, [EXPO_CLI_PATH, ...expoArguments], {
     cwd: projectDirectory,
     env: EXPO_ENVIRONMENT,
-    stdio,
+    stdio: 'inherit',
+    ...options,
   });
   process.once('exit', () => expo.kill());
   return expo;

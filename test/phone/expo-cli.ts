@@ -2,13 +2,11 @@ import { execFileSync } from 'node:child_process';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../scripts/expo/expo-process';
 import { REPOSITORY_ROOT } from '../../scripts/repository-root';
 
-// Jest sets NODE_ENV to "test", with which Babel would not compile as it does for a release.
-const environment = { ...EXPO_ENVIRONMENT, NODE_ENV: undefined, CI: '1' };
-
 function runNodeScript(scriptPath, scriptArguments, workingDirectory) {
   return execFileSync(process.execPath, [scriptPath, ...scriptArguments], {
     cwd: workingDirectory,
-    env: environment,
+    // With Jest's NODE_ENV of "test", Babel would not compile as it does for a release.
+    env: { ...EXPO_ENVIRONMENT, NODE_ENV: undefined },
     encoding: 'utf8',
     stdio: 'pipe',
   });
