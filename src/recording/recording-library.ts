@@ -1,5 +1,6 @@
 import { proxy, ref } from 'valtio/vanilla';
 import { parseDisplayName } from '../base/display-name';
+import { createEmitter, type Subscribe } from '../base/emitter';
 import { getElement } from '../base/get-element';
 import type { Notifier } from '../notifications/notifier';
 import type { Clock } from '../timing/clock';
@@ -36,6 +37,8 @@ export interface RecordingLibrary {
   /** Resolves to the message to show beside the field, or to `null` once the name is stored. */
   renameRecording: (recordingId: string, input: string) => Promise<string | null>;
   deleteRecording: (recordingId: string) => Promise<void>;
+  /** Notifies of each deleted recording's id. */
+  subscribeToDeletions: Subscribe<string>;
 }
 
 export function createRecordingLibrary(dependencies: LibraryDependencies): RecordingLibrary {
@@ -46,6 +49,7 @@ export function createRecordingLibrary(dependencies: LibraryDependencies): Recor
     unsavedRecordings: ref([]),
   });
   const unsavedTakes = new Map<string, Take>();
+  const deletions = createEmitter<string>();
   const savingIds = new Set<string>();
 
   function removeFromLists(recordingId: string): void {
@@ -99,6 +103,7 @@ export function createRecordingLibrary(dependencies: LibraryDependencies): Recor
       }
     },
     saveTake,
+    subscribeToDeletions: deletions.subscribe,
     async retrySave(recordingId) {
       const take = unsavedTakes.get(recordingId);
       if (take) await saveTake(take);
@@ -127,6 +132,7 @@ export function createRecordingLibrary(dependencies: LibraryDependencies): Recor
         const hasStoredRows = unsavedTakes.get(recordingId)?.storedEventCount !== 0;
         if (hasStoredRows) await repository.deleteRecording(recordingId);
         removeFromLists(recordingId);
+        deletions.emit(recordingId);
       } catch {
         notifier.showNotification({
           kind: 'error',

@@ -63,6 +63,9 @@ export function createRecordingServices(core: RecordingCore): RecordingServices 
   const recorder = createRecorder({ ...captureDependencies, repository });
   const player = createPlayer({ ...core, clock });
 
+  library.subscribeToDeletions((recordingId) => {
+    if (player.state.recordingId === recordingId) player.closeRecording();
+  });
   soundEngine.subscribeToInterruptions(player.pausePlayback);
   platform.subscribeToAppState((appState) => {
     if (appState !== 'background') return;

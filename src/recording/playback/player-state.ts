@@ -9,6 +9,8 @@ export interface PlayerState {
   isPlayingAlong: boolean;
   /** The recording's duration or, while looping, that of its whole bars. */
   lengthMs: number;
+  /** Where playback resumes. While playing, `getPositionMs` gives the position. */
+  pausedPositionMs: number;
   /** The position in whole seconds. */
   elapsedSeconds: number;
   /** The latest of `sequence.chords` to have started, or -1. */
@@ -22,6 +24,7 @@ export const CLOSED_PLAYER_STATE: Readonly<PlayerState> = {
   isLooping: false,
   isPlayingAlong: false,
   lengthMs: 0,
+  pausedPositionMs: 0,
   elapsedSeconds: 0,
   chordIndex: -1,
 };

@@ -92,6 +92,15 @@ describe('playback', () => {
     expect(app.playback.getPlayedNotes()).toEqual([60]);
   });
 
+  test('stops when its recording is deleted', async () => {
+    const app = await startPlaying((app) => app.playNotes([60]));
+    app.clock.advanceByMs(200);
+
+    await app.library.deleteRecording(app.getLatestRecording().id);
+
+    expect(app.playback.getSoundingNotes()).toEqual([]);
+  });
+
   test('seeks into a note and plays on from there', async () => {
     const app = await startPlaying((app) => app.playNotes([60, 62, 64, 65], 1000));
 

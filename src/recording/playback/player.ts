@@ -20,7 +20,7 @@ export interface PlayerDependencies extends PlayAlongDependencies {
 }
 
 export interface Player {
-  /** A valtio proxy. The position is not in it, so playback renders nothing per frame. */
+  /** A valtio proxy. The moving position is not in it, so playback renders nothing per frame. */
   state: Readonly<PlayerState>;
   getPositionMs: () => number;
   /** Replaces the open recording, and plays it once `sequence` and its sounds are loaded. */
@@ -41,12 +41,11 @@ export function createPlayer(dependencies: PlayerDependencies): Player {
   const state = proxy<PlayerState>({ ...CLOSED_PLAYER_STATE });
   let transport: Transport | null = null;
   let playAlong: PlayAlong | null = null;
-  let pausedPositionMs = 0;
   /** Identifies the latest `openRecording` call; an earlier one that finishes later is ignored. */
   let openRequestCount = 0;
 
   function getPositionMs(): number {
-    return transport?.getPositionMs() ?? pausedPositionMs;
+    return transport?.getPositionMs() ?? state.pausedPositionMs;
   }
 
   function publishPosition(positionMs: number): void {
@@ -59,9 +58,8 @@ export function createPlayer(dependencies: PlayerDependencies): Player {
     transport = null;
     playAlong?.endPlayAlong();
     playAlong = null;
-    pausedPositionMs = positionMs;
     publishPosition(positionMs);
-    Object.assign(state, { status: 'paused', isPlayingAlong: false });
+    Object.assign(state, { status: 'paused', isPlayingAlong: false, pausedPositionMs: positionMs });
   }
 
   function playFrom(sequence: Sequence, startPositionMs: number): void {
@@ -123,7 +121,7 @@ export function createPlayer(dependencies: PlayerDependencies): Player {
     },
     closeRecording,
     resumePlayback() {
-      if (state.sequence && !transport) playFrom(state.sequence, pausedPositionMs);
+      if (state.sequence && !transport) playFrom(state.sequence, state.pausedPositionMs);
     },
     pausePlayback() {
       if (state.status === 'loading') closeRecording();

@@ -1,0 +1,97 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSnapshot } from 'valtio';
+import type { PlayerState } from '../../recording/playback/player-state';
+import type { RecordingSummary } from '../../recording/recording';
+import { IconButton } from '../../ui/icon-button';
+import { getSheetWidth } from '../../ui/sheet-layout';
+import { Text } from '../../ui/text';
+import { colors, MIN_TOUCH_TARGET, spacing } from '../../ui/tokens';
+import { useServices } from '../services-context';
+import { formatLength, formatNoteCount, formatRecordingDate } from './format-recording';
+
+interface RecordingHeaderProps {
+  recording: RecordingSummary;
+  playerStatus: PlayerState['status'];
+  onTogglePlayback: () => void;
+  onOpenMenu: () => void;
+}
+
+/** In a narrower sheet, the date gets a line of its own. */
+const MIN_WIDTH_FOR_ONE_LINE = 390;
+
+export function RecordingHeader({
+  recording,
+  playerStatus,
+  onTogglePlayback,
+  onOpenMenu,
+}: RecordingHeaderProps): ReactElement {
+  const { platform, recordings } = useServices();
+  const { exporter } = recordings;
+  const isExporting = useSnapshot(exporter.state).recordingId === recording.id;
+  const windowSize = useWindowDimensions();
+  const textScaledWidth = getSheetWidth(windowSize, { right: 0 }) / windowSize.fontScale;
+  const separator = textScaledWidth < MIN_WIDTH_FOR_ONE_LINE ? '\n' : ' · ';
+  const { name, createdAtEpochMs, durationMs, noteCount } = recording;
+  const date = formatRecordingDate(createdAtEpochMs, platform.clock.getEpochMs());
+  const isPlaying = playerStatus === 'playing';
+
+  return (
+    <View style={styles.header}>
+      {playerStatus === 'loading' ? (
+        <BusyIndicator accessibilityLabel={`Opening ${name}`} />
+      ) : (
+        <IconButton
+          accessibilityLabel={`${isPlaying ? 'Pause' : 'Play'} ${name}`}
+          icon={isPlaying ? Pause : Play}
+          isFilled
+          variant={playerStatus === 'closed' ? 'secondary' : 'primary'}
+          onPress={onTogglePlayback}
+        />
+      )}
+      <View style={styles.texts}>
+        <Text variant="heading" numberOfLines={2} style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="caption" color={colors.secondaryText}>
+          {`${date}${separator}${formatLength(durationMs)} · ${formatNoteCount(noteCount)}`}
+        </Text>
+      </View>
+      {isExporting ? (
+        <BusyIndicator accessibilityLabel={`Exporting ${name}`} />
+      ) : (
+        <IconButton
+          testID="export-midi-button"
+          accessibilityLabel={`Export ${name} as a MIDI file`}
+          icon={Share}
+          variant="plain"
+          onPress={() => void exporter.exportRecording(recording, 'singleTrack')}
+        />
+      )}
+      <IconButton
+        testID="recording-menu-button"
+        accessibilityLabel={`More actions for ${name}`}
+        icon={Ellipsis}
+        variant="plain"
+        onPress={onOpenMenu}
+      />
+    </View>
+  );
+}
+
+function BusyIndicator({ accessibilityLabel }: { accessibilityLabel: string }): ReactElement {
+  return (
+    <ActivityIndicator aria-label={accessibilityLabel} color={colors.text} style={styles.busy} />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.medium },
+  texts: { flex: 1, gap: spacing.hairline, paddingLeft: spacing.medium + spacing.hairline },
+  name: { fontSize: 17 },
+  busy: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET },
+});
