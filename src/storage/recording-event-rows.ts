@@ -4,7 +4,6 @@ import { MODULATION_CONTROLLER, type Part } from '../midi/events';
 import type { RecordedEvent } from '../recording/recording';
 import { chordSpecificationSchema } from '../theory/chord-schema';
 import { SCALE_IDS } from '../theory/scales';
-import type { SqlRow } from './database';
 
 /** The columns of `recordedEvents` that vary by event. */
 export type EventColumns = [
@@ -39,23 +38,22 @@ export function encodeEvent(event: RecordedEvent): EventColumns {
 }
 
 /** The table's constraints bound the numeric columns, so only `detail` is validated here. */
-export function decodeEvent(row: SqlRow): RecordedEvent {
-  const { type } = row;
-  const timeMs = Number(row.tMs);
-  const part = row.part === 'chord' ? 'chord' : 'strip';
+export function decodeEvent(columns: EventColumns): RecordedEvent {
+  const [timeMs, type, note, value, storedPart, detail] = columns;
+  const part = storedPart ?? 'strip';
   switch (type) {
     case 'on':
-      return { type, timeMs, part, note: Number(row.note), velocity: Number(row.value) };
+      return { type, timeMs, part, note: Number(note), velocity: Number(value) };
     case 'off':
-      return { type, timeMs, part, note: Number(row.note) };
+      return { type, timeMs, part, note: Number(note) };
     case 'cc':
     case 'program':
     case 'tempo':
-      return { type, timeMs, value: Number(row.value) };
+      return { type, timeMs, value: Number(value) };
     case 'key':
-      return { type, timeMs, tonality: v.parse(tonalitySchema, JSON.parse(String(row.detail))) };
+      return { type, timeMs, tonality: v.parse(tonalitySchema, JSON.parse(String(detail))) };
     case 'chord':
-      return { type, timeMs, chord: v.parse(chordSchema, JSON.parse(String(row.detail))) };
+      return { type, timeMs, chord: v.parse(chordSchema, JSON.parse(String(detail))) };
     default:
       throw new RangeError(`recordedEvents.type must be a known event type, received ${type}`);
   }

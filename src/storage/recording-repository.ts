@@ -2,7 +2,7 @@ import { LOCAL_CHANNEL } from '../midi/events';
 import type { RecordedEvent, RecordingSummary, Take } from '../recording/recording';
 import type { RecordingRepository } from '../recording/recording-repository';
 import type { Database, SqlRow, SqlValue } from './database';
-import { decodeEvent, encodeEvent } from './recording-event-rows';
+import { decodeEvent, encodeEvent, type EventColumns } from './recording-event-rows';
 import type { Storage } from './storage';
 
 /** Each batch is one transaction, which bounds the JavaScript between two waits for SQLite. */
@@ -61,15 +61,13 @@ export function createRecordingRepository(storage: Storage): RecordingRepository
     },
     async readEvents(recordingId) {
       const events: RecordedEvent[] = [];
-      let rows: SqlRow[];
+      let batch: RecordedEvent[];
       do {
-        rows = await runQuery(
-          `SELECT tMs, type, note, value, part, detail FROM recordedEvents
-           WHERE recordingId = ? AND seq >= ? ORDER BY seq LIMIT ?`,
-          [recordingId, events.length, EVENTS_PER_BATCH],
+        batch = await storage.runTransaction((database) =>
+          selectEvents(database, recordingId, events.length),
         );
-        events.push(...rows.map(decodeEvent));
-      } while (rows.length === EVENTS_PER_BATCH);
+        events.push(...batch);
+      } while (batch.length === EVENTS_PER_BATCH);
       if (events.length === 0) throw new RangeError(`recordingId ${recordingId} has no events`);
       return events;
     },
@@ -110,6 +108,21 @@ async function insertEvents(
      ON CONFLICT DO NOTHING`,
     [take.id, startIndex, LOCAL_CHANNEL, JSON.stringify(columns)],
   );
+}
+
+/** One JSON text crosses to JavaScript several times faster than as many row objects. */
+async function selectEvents(
+  database: Database,
+  recordingId: string,
+  startIndex: number,
+): Promise<RecordedEvent[]> {
+  const [row] = await database.executeQuery(
+    `SELECT json_group_array(json_array(tMs, type, note, value, part, detail) ORDER BY seq) AS events
+     FROM recordedEvents WHERE recordingId = ? AND seq >= ? AND seq < ?`,
+    [recordingId, startIndex, startIndex + EVENTS_PER_BATCH],
+  );
+  const columns: EventColumns[] = JSON.parse(String(row?.events));
+  return columns.map(decodeEvent);
 }
 
 function decodeSummary(row: SqlRow): RecordingSummary {
