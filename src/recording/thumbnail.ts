@@ -26,9 +26,10 @@ type StoredNote = [
 ];
 
 const TIME_STEP_COUNT = 1000;
-const COLUMN_COUNT = 48;
+const MAX_NOTE_COUNT = 240;
+/** A recording with more notes is sampled in this many columns. */
+const COLUMN_COUNT = 28;
 const MAX_NOTES_PER_COLUMN: Record<Part, number> = { strip: 1, chord: 4 };
-const MAX_NOTE_COUNT = COLUMN_COUNT * (MAX_NOTES_PER_COLUMN.strip + MAX_NOTES_PER_COLUMN.chord);
 
 /** Returns a piano roll of at most `MAX_NOTE_COUNT` notes as text, whatever the recording's size. */
 export async function createThumbnail(clock: Clock, sequence: Sequence): Promise<string> {

@@ -11,7 +11,7 @@ function getY({ data }: { data: string }) {
 
 test('centres a single note, and keeps its caps inside the width', () => {
   expect(createNotePaths([createNote({})], 100, 60)).toMatchObject([
-    { color: '#ff6362', thickness: 4, data: 'M2.0 30.0h94.0' },
+    { color: '#ff6362', thickness: 6, data: 'M3.0 30.0h92.0' },
   ]);
 });
 
@@ -24,5 +24,5 @@ test('draws the melody above the chords, whatever their pitches', () => {
 test('fits the whole MIDI range into the height, with high notes at the top', () => {
   const notes = [createNote({ note: 127 }), createNote({ note: 0, degree: 2 })];
 
-  expect(createNotePaths(notes, 100, 60).map(getY)).toEqual([2, 58]);
+  expect(createNotePaths(notes, 100, 60).map(getY)).toEqual([3, 57]);
 });

@@ -21,7 +21,6 @@ const LANE_GAP = 4;
 const NOTE_GAP = 2;
 const MIN_THICKNESS = 2.5;
 const MAX_THICKNESS = 7;
-const THICKNESS_PER_HEIGHT = 1 / 15;
 
 /** Draws the melody above the chords. A part that plays alone takes the whole height. */
 export function createNotePaths(
@@ -29,7 +28,7 @@ export function createNotePaths(
   width: number,
   height: number,
 ): NotePath[] {
-  const thickness = clampNumber(height * THICKNESS_PER_HEIGHT, MIN_THICKNESS, MAX_THICKNESS);
+  const thickness = getThickness(notes.length, height);
   const melodyNotes = notes.filter(({ part }) => part === 'strip');
   const chordNotes = notes.filter(({ part }) => part === 'chord');
   if (melodyNotes.length === 0 || chordNotes.length === 0) {
@@ -41,6 +40,12 @@ export function createNotePaths(
     ...createLanePaths(melodyNotes, width, { top: 0, height: laneHeight }, thickness),
     ...createLanePaths(chordNotes, width, chordLane, thickness * 0.85),
   ];
+}
+
+/** Few notes are drawn bolder, and many finer. */
+function getThickness(noteCount: number, height: number): number {
+  const rowCount = clampNumber(9 + noteCount / 10, 10, 20);
+  return clampNumber(height / rowCount, MIN_THICKNESS, MAX_THICKNESS);
 }
 
 function createLanePaths(

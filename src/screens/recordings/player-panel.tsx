@@ -1,7 +1,7 @@
 import Piano from 'lucide-react-native/icons/piano';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Square from 'lucide-react-native/icons/square';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { getChangeAtTime } from '../../recording/find-index-at-time';
@@ -19,17 +19,23 @@ import { Timeline } from './timeline';
 
 const ROLL_HEIGHT = 84;
 
+interface PlayerPanelProps {
+  recording: RecordingSummary;
+  scrollIntoView: (view: View | null) => void;
+}
+
 /** The controls of the recording that is open in the player. */
-export function PlayerPanel({ recording }: { recording: RecordingSummary }): ReactElement {
+export function PlayerPanel({ recording, scrollIntoView }: PlayerPanelProps): ReactElement {
   const { player } = useServices().recordings;
   const { isLooping, isPlayingAlong, lengthMs } = useSnapshot(player.state);
+  const panelRef = useRef<View>(null);
 
   function beginPlayAlong(): void {
     if (player.beginPlayAlong()) returnToPlay();
   }
 
   return (
-    <View style={styles.panel}>
+    <View ref={panelRef} onLayout={() => scrollIntoView(panelRef.current)} style={styles.panel}>
       <Timeline>
         <PianoRoll
           thumbnail={recording.thumbnail}
@@ -53,7 +59,8 @@ export function PlayerPanel({ recording }: { recording: RecordingSummary }): Rea
         />
         <Button
           testID="play-along-button"
-          label={isPlayingAlong ? 'Stop play along' : 'Play along'}
+          label={isPlayingAlong ? 'Stop' : 'Play along'}
+          accessibilityLabel={isPlayingAlong ? 'Stop playing along' : undefined}
           icon={isPlayingAlong ? Square : Piano}
           onPress={isPlayingAlong ? player.pausePlayback : beginPlayAlong}
           style={styles.action}
@@ -90,6 +97,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.medium,
   },
   time: { fontVariant: ['tabular-nums'] },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  action: { flexGrow: 1, minWidth: '40%' },
+  actions: { flexDirection: 'row', gap: spacing.small },
+  action: { flex: 1 },
 });

@@ -1,5 +1,5 @@
-import { memo, type ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { memo, useRef, type ReactElement } from 'react';
+import { Pressable, StyleSheet, type View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import type { RecordingSummary } from '../../recording/recording';
 import { Card } from '../../ui/card';
@@ -16,6 +16,7 @@ interface RecordingCardProps {
   recording: RecordingSummary;
   isSaved: boolean;
   onPrompt: (prompt: RecordingPrompt) => void;
+  scrollIntoView: (view: View | null) => void;
 }
 
 const THUMBNAIL_HEIGHT = 48;
@@ -24,11 +25,13 @@ export const RecordingCard = memo(function RecordingCard({
   recording,
   isSaved,
   onPrompt,
+  scrollIntoView,
 }: RecordingCardProps): ReactElement {
   const { library, player } = useServices().recordings;
   const playerState = useSnapshot(player.state);
   const playerStatus = playerState.recordingId === recording.id ? playerState.status : 'closed';
   const isOpen = playerStatus === 'playing' || playerStatus === 'paused';
+  const isSwipingRef = useRef(false);
 
   function togglePlayback(): void {
     if (playerStatus === 'closed') {
@@ -44,15 +47,23 @@ export const RecordingCard = memo(function RecordingCard({
     onPrompt({ kind, recording, isSaved });
   }
 
+  // A browser sends a click at the end of a swipe with the mouse.
+  function handleRowPress(): void {
+    if (!isSwipingRef.current) togglePlayback();
+  }
+
   return (
     <Card style={[styles.card, !isSaved && styles.unsavedCard]}>
-      <SwipeToDelete onRequestDelete={() => showPrompt('delete')}>
+      <SwipeToDelete
+        onSwipingChange={(isSwiping) => (isSwipingRef.current = isSwiping)}
+        onRequestDelete={() => showPrompt('delete')}
+      >
         {/* A shortcut for fingers and the mouse. The buttons inside it offer the same actions. */}
         <Pressable
           testID="recording-row"
           accessible={false}
           tabIndex={-1}
-          onPress={togglePlayback}
+          onPress={handleRowPress}
           onLongPress={() => showPrompt(isSaved ? 'rename' : 'menu')}
           style={({ pressed }) => [styles.row, isOpen && styles.openRow, pressed && styles.pressed]}
         >
@@ -65,7 +76,7 @@ export const RecordingCard = memo(function RecordingCard({
           {!isOpen && <PianoRoll thumbnail={recording.thumbnail} height={THUMBNAIL_HEIGHT} />}
         </Pressable>
       </SwipeToDelete>
-      {isOpen && <PlayerPanel recording={recording} />}
+      {isOpen && <PlayerPanel recording={recording} scrollIntoView={scrollIntoView} />}
       {!isSaved && <UnsavedNotice recording={recording} />}
     </Card>
   );

@@ -10,6 +10,7 @@ import { useServices } from '../services-context';
 import { ListStatus } from './list-status';
 import { RecordingCard } from './recording-card';
 import { RecordingPrompts, type RecordingPrompt } from './recording-prompts';
+import { useScrollIntoView } from './use-scroll-into-view';
 
 export function RecordingsScreen(): ReactElement {
   const { library, player, recentPerformance } = useServices().recordings;
@@ -17,6 +18,7 @@ export function RecordingsScreen(): ReactElement {
   const { hasNotes } = useSnapshot(recentPerformance.state);
   const [prompt, setPrompt] = useState<RecordingPrompt | null>(null);
   const contentStyle = useSheetContentStyle();
+  const { listRef, onScroll, scrollIntoView } = useScrollIntoView();
   const listedRecordings = useMemo(
     () => [...unsavedRecordings, ...recordings],
     [unsavedRecordings, recordings],
@@ -33,6 +35,8 @@ export function RecordingsScreen(): ReactElement {
   return (
     <Sheet title="Recordings" isScrollable={false} testID="recordings-sheet">
       <FlatList
+        ref={listRef}
+        onScroll={onScroll}
         data={listedRecordings}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
@@ -40,6 +44,7 @@ export function RecordingsScreen(): ReactElement {
             recording={item}
             isSaved={index >= unsavedRecordings.length}
             onPrompt={setPrompt}
+            scrollIntoView={scrollIntoView}
           />
         )}
         ListHeaderComponent={hasNotes ? KeepRecentRow : null}

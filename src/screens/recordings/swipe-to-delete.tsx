@@ -7,6 +7,8 @@ import { Text } from '../../ui/text';
 import { colors, spacing } from '../../ui/tokens';
 
 interface SwipeToDeleteProps {
+  /** `true` from the start of a swipe until the row has slid back. */
+  onSwipingChange: (isSwiping: boolean) => void;
   /** Called when a swipe to the left is completed. The row then slides back. */
   onRequestDelete: () => void;
   children: ReactNode;
@@ -14,7 +16,11 @@ interface SwipeToDeleteProps {
 
 const ACTION_WIDTH = 96;
 
-export function SwipeToDelete({ onRequestDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({
+  onSwipingChange,
+  onRequestDelete,
+  children,
+}: SwipeToDeleteProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   function finishSwipe(): void {
@@ -27,6 +33,8 @@ export function SwipeToDelete({ onRequestDelete, children }: SwipeToDeleteProps)
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteAction}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableClose={() => onSwipingChange(false)}
       onSwipeableWillOpen={finishSwipe}
       childrenContainerStyle={styles.content}
     >

@@ -1,4 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -30,6 +31,7 @@ export function UnsavedNotice({ recording }: { recording: RecordingSummary }): R
         />
         <Button
           label="Export"
+          icon={Share}
           onPress={() => void exporter.exportRecording(recording, 'singleTrack')}
           style={styles.action}
         />
@@ -42,6 +44,6 @@ const styles = StyleSheet.create({
   notice: { gap: spacing.large, padding: spacing.large, backgroundColor: colors.panel },
   message: { flexDirection: 'row', gap: spacing.medium },
   text: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  action: { flexGrow: 1, minWidth: '40%' },
+  actions: { flexDirection: 'row', gap: spacing.small },
+  action: { flex: 1 },
 });
