@@ -7,7 +7,7 @@ import { Text } from '../../ui/text';
 import { colors, spacing } from '../../ui/tokens';
 
 interface SwipeToDeleteProps {
-  /** `true` from the start of a swipe until the row has slid back. */
+  /** `true` from the start of a swipe until after the events of its release. */
   onSwipingChange: (isSwiping: boolean) => void;
   /** Called when a swipe to the left is completed. The row then slides back. */
   onRequestDelete: () => void;
@@ -34,7 +34,7 @@ export function SwipeToDelete({
       overshootRight={false}
       renderRightActions={renderDeleteAction}
       onSwipeableOpenStartDrag={() => onSwipingChange(true)}
-      onSwipeableClose={() => onSwipingChange(false)}
+      onSwipeableWillClose={() => setTimeout(() => onSwipingChange(false), 0)}
       onSwipeableWillOpen={finishSwipe}
       childrenContainerStyle={styles.content}
     >
