@@ -1,7 +1,7 @@
 import type { MidiEvent } from 'midi-file';
-import { Note } from 'tonal';
 import { getElement } from '../../base/get-element';
 import { buildChord } from '../../theory/chords';
+import { getSignatureSharpCount } from '../../theory/key-signature';
 import { getParentTonality, getScaleTones, type Tonality } from '../../theory/scales';
 import { BEATS_PER_BAR } from '../../timing/beat-grid';
 import type { Timed } from '../find-index-at-time';
@@ -61,7 +61,11 @@ function* convertChanges<Change extends Timed>(
 /** A MIDI key is major or minor, so a mode gets its own sharps or flats and its third's quality. */
 function createKeySignature(tonality: Tonality): MidiEvent {
   const tones = getScaleTones(getParentTonality(tonality));
-  const sharpCount = tones.reduce((sum, tone) => sum + Note.get(tone.name).alt, 0);
   const isMinor = getElement(tones, 2).semitones === MINOR_THIRD_SEMITONES;
-  return { deltaTime: 0, type: 'keySignature', key: sharpCount, scale: isMinor ? 1 : 0 };
+  return {
+    deltaTime: 0,
+    type: 'keySignature',
+    key: getSignatureSharpCount(tonality),
+    scale: isMinor ? 1 : 0,
+  };
 }

@@ -1,12 +1,9 @@
+import { formatDuration } from '../../base/format-duration';
+
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
-}
-
-/** "1:05". */
-export function formatDuration(totalSeconds: number): string {
-  return `${Math.floor(totalSeconds / 60)}:${padTwoDigits(totalSeconds % 60)}`;
 }
 
 /** Rounds to whole seconds, and never to 0: a recording has at least one note. */

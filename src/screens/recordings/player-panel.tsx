@@ -4,6 +4,7 @@ import Square from 'lucide-react-native/icons/square';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
+import { formatDuration } from '../../base/format-duration';
 import { getChangeAtTime } from '../../recording/find-index-at-time';
 import type { RecordingSummary } from '../../recording/recording';
 import { formatTonality } from '../../theory/note-names';
@@ -13,7 +14,7 @@ import { Text } from '../../ui/text';
 import { colors, spacing } from '../../ui/tokens';
 import { useServices } from '../services-context';
 import { ChordChips } from './chord-chips';
-import { formatDuration, formatLength } from './format-recording';
+import { formatLength } from './format-recording';
 import { PianoRoll } from './piano-roll';
 import { Timeline } from './timeline';
 

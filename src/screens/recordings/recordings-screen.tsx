@@ -33,7 +33,7 @@ export function RecordingsScreen(): ReactElement {
   }, [library, player]);
 
   return (
-    <Sheet title="Recordings" isScrollable={false} testID="recordings-sheet">
+    <Sheet title="Recordings" isScrollable={false} testID="recordings-screen">
       <FlatList
         ref={listRef}
         onScroll={onScroll}

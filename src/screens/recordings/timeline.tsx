@@ -4,11 +4,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSnapshot } from 'valtio';
 import { clampNumber } from '../../base/clamp-number';
+import { formatDuration } from '../../base/format-duration';
 import { createKeyDownProps } from '../../ui/key-bindings';
 import { colors, spacing } from '../../ui/tokens';
 import { FOCUS_RING_STYLE } from '../../ui/touchable';
 import { useServices } from '../services-context';
-import { formatDuration, formatLength } from './format-recording';
+import { formatLength } from './format-recording';
 
 const PLAYHEAD_WIDTH = 2;
 const KNOB_SIZE = 8;
