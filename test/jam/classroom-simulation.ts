@@ -1,13 +1,13 @@
 import type { RandomSource } from '../../src/base/random';
-import { createInstrument, type Instrument } from '../../src/instrument/instrument';
-import type { PerformanceEvent } from '../../src/midi/events';
+import { createInstrument } from '../../src/instrument/instrument';
+import type { Part, PerformanceEvent } from '../../src/midi/events';
 import { createChordQualityStore } from '../../src/settings/chord-quality-store';
-import { DEGREES } from '../../src/theory/scales';
 import type { Clock } from '../../src/timing/clock';
 import type { LinkModel } from '../fakes/memory-network';
 import { createSeededRandom } from '../fakes/seeded-random';
 import { getBeatErrorMs } from './beat-error';
 import { createEmptyJam, type GuestDevice } from './jam-fixture';
+import { startPlayer } from './simulated-player';
 
 const GUEST_COUNT = 8;
 const MAX_CLOCK_DRIFT_PPM = 100;
@@ -18,56 +18,9 @@ const WARM_UP_MS = 5000;
 
 interface Onset {
   note: number;
+  part: Part;
   /** On the simulation's own clock. */
   timeMs: number;
-}
-
-/** Taps and slides on the strip with one hand, and holds pads with the other, until `endTimeMs`. */
-function startPlayer(
-  instrument: Instrument,
-  clock: Clock,
-  random: RandomSource,
-  endTimeMs: number,
-) {
-  const { strip, chordPads } = instrument;
-  const pickInteger = (minimum: number, maximum: number) =>
-    minimum + Math.floor(random() * (maximum - minimum + 1));
-
-  function runAfterMs(minimumMs: number, maximumMs: number, action: () => void) {
-    const runAction = () => (clock.getTimeMs() < endTimeMs ? action() : instrument.releaseAll());
-    clock.startTimeout(runAction, pickInteger(minimumMs, maximumMs));
-  }
-
-  function startGesture() {
-    const cellIndex = pickInteger(0, 7);
-    strip.pressCell('finger', { cellIndex, modulation: pickInteger(0, 127) }, 100);
-    if (random() < 0.75) runAfterMs(60, 600, endGesture);
-    else continueSlide(cellIndex, cellIndex + pickInteger(2, 7));
-  }
-
-  function continueSlide(cellIndex: number, lastCellIndex: number) {
-    runAfterMs(30, 120, () => {
-      if (cellIndex === lastCellIndex) return endGesture();
-      strip.moveInput('finger', { cellIndex: cellIndex + 1, modulation: pickInteger(0, 127) });
-      continueSlide(cellIndex + 1, lastCellIndex);
-    });
-  }
-
-  function endGesture() {
-    instrument.releaseInput('finger');
-    runAfterMs(20, 600, startGesture);
-  }
-
-  function pressPad() {
-    chordPads.pressPad('thumb', DEGREES[pickInteger(0, 6)], 100);
-    runAfterMs(300, 3000, () => {
-      instrument.releaseInput('thumb');
-      runAfterMs(50, 2000, pressPad);
-    });
-  }
-
-  startGesture();
-  pressPad();
 }
 
 /** Pairs each heard onset with one played onset of its pitch, and counts those left over. */
@@ -86,6 +39,8 @@ function countUnpairedOnsets(played: Onset[], heard: Onset[]) {
   }
   return { missedCount: played.length - pairCount, extraCount: heard.length - pairCount };
 }
+
+export type ClassroomResult = Awaited<ReturnType<typeof simulateClassroom>>;
 
 /** Eight guests play the real instrument, half of them with arpeggios, over `linkModel`. */
 export async function simulateClassroom(
@@ -115,7 +70,7 @@ export async function simulateClassroom(
     const channel = guest.jam.state.session?.channel;
     const logOnset = (onsets: Onset[], onsetChannel: unknown) => (event: PerformanceEvent) => {
       if (event.type !== 'noteOn' || event.channel !== onsetChannel) return;
-      onsets.push({ note: event.note, timeMs: clock.getTimeMs() });
+      onsets.push({ note: event.note, part: event.part, timeMs: clock.getTimeMs() });
     };
     guest.scheduler.subscribe(logOnset(played, 0));
     host.sound.output.subscribe(logOnset(heard, channel));
@@ -133,17 +88,26 @@ export async function simulateClassroom(
   // Every player has let go within 3 s. The guests stay, so no timeout ends a stuck note.
   clock.advanceByMs(5000);
 
-  const counts = players.map(({ played, heard }) => countUnpairedOnsets(played, heard));
   const sumValues = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
-  const noteCount = sumValues(players.map(({ played }) => played.length));
+  function measurePart(part: Part) {
+    const selectPart = (onsets: Onset[]) => onsets.filter((onset) => onset.part === part);
+    const counts = players.map(({ played, heard }) =>
+      countUnpairedOnsets(selectPart(played), selectPart(heard)),
+    );
+    const noteCount = sumValues(players.map(({ played }) => selectPart(played).length));
+    return {
+      noteCount,
+      missedRatio: sumValues(counts.map(({ missedCount }) => missedCount)) / noteCount,
+      extraRatio: sumValues(counts.map(({ extraCount }) => extraCount)) / noteCount,
+    };
+  }
   beatErrorsMs.sort((first, second) => first - second);
   return {
-    noteCount,
+    strip: measurePart('strip'),
+    chord: measurePart('chord'),
     joinedGuestCount: guests.filter((guest) => guest.jam.state.status === 'joined').length,
     stuckNoteCount: host.sound.getSoundingNotes().length,
     longestNoteMs: getLongestNoteMs(host.sound.events),
-    missedRatio: sumValues(counts.map(({ missedCount }) => missedCount)) / noteCount,
-    extraRatio: sumValues(counts.map(({ extraCount }) => extraCount)) / noteCount,
     beatErrorP95Ms: beatErrorsMs[Math.floor(beatErrorsMs.length * 0.95)],
   };
 }

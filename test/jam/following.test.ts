@@ -1,3 +1,6 @@
+import { createInstrument } from '../../src/instrument/instrument';
+import { createChordQualityStore } from '../../src/settings/chord-quality-store';
+import { getBeatAtTime } from '../../src/timing/beat-grid';
 import { createSeededRandom } from '../fakes/seeded-random';
 import { createLossyLink } from '../fakes/memory-network';
 import { getBeatErrorMs } from './beat-error';
@@ -128,6 +131,30 @@ describe('the beat', () => {
     const { host, guest } = await createFollowedJam();
 
     expect(getBeatErrorMs(host, guest)).toBeLessThan(1);
+  });
+
+  test('carries the arpeggios of two guests that start at different times', async () => {
+    const { host, guest, joinGuest, advanceByMs } = await createFollowedJam();
+    for (const device of [guest, await joinGuest({ clockOffsetMs: 77_777 })]) {
+      device.settings.updateSettings({ arpOn: true, arpRate: '1/4' });
+      const context = { ...device, random: createSeededRandom(1), output: device.scheduler };
+      createInstrument(context, createChordQualityStore()).chordPads.pressPad('thumb', 1, 100);
+      await advanceByMs(137);
+    }
+    host.sound.events.length = 0;
+
+    await advanceByMs(1500);
+
+    const onsets = host.sound.getNoteOns().map(({ channel, timeMs }) => {
+      const beat = getBeatAtTime(host.beatGrid.getTimeline(), timeMs);
+      return `channel ${channel} at beat ${beat.toFixed(3)}`;
+    });
+    expect(onsets.sort()).toEqual([
+      'channel 1 at beat 1.000',
+      'channel 1 at beat 2.000',
+      'channel 2 at beat 1.000',
+      'channel 2 at beat 2.000',
+    ]);
   });
 
   test('stays shared through a tempo change', async () => {

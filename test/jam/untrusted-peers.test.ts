@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createJam, HOST_ADDRESS, parseDatagram } from './jam-fixture';
 
 const FULL_LENGTH_ID = 'a'.repeat(32);
