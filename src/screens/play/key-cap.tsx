@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { Text } from '../../ui/text';
 import { colors } from '../../ui/tokens';
+import { isTabletSize } from './layout/play-layout';
 
 /** The keyboard key of a control. The shortcut list gives screen readers the same information. */
 export function KeyCap({
@@ -10,7 +17,9 @@ export function KeyCap({
 }: {
   label: string;
   style?: StyleProp<ViewStyle>;
-}): ReactElement {
+}): ReactElement | null {
+  // In a smaller window the caps would crowd the labels.
+  if (!isTabletSize(useWindowDimensions())) return null;
   return (
     <View aria-hidden style={[styles.cap, style]}>
       <Text allowFontScaling={false} color={colors.secondaryText} style={styles.label}>

@@ -32,7 +32,7 @@ const TOUR_TEXTS: Record<TourPhase, TourText> = {
 /** With a keyboard, the detail also names the keys that do the step. */
 export function getTourText(phase: TourPhase, getKeyLabel: KeyLabelLookup): TourText {
   const { title, detail } = TOUR_TEXTS[phase];
-  const formatKeys = (codes: string[]): string => codes.map(getKeyLabel).join(' ');
+  const formatKeys = (codes: string[]): string => codes.map(getKeyLabel).join('\u00a0');
   const keyHints: Partial<Record<TourPhase, string>> = {
     slide: `Or press ${formatKeys(['KeyA', 'KeyS', 'KeyD', 'KeyF'])}.`,
     chord: `Or hold ${formatKeys(['KeyZ'])}.`,

@@ -70,8 +70,12 @@ export function computePlayLayout(options: PlayLayoutOptions): PlayLayout {
   return { formFactor, content, topBar, accompanimentBar, theoryPanel, pads, strip };
 }
 
+export function isTabletSize({ width, height }: { width: number; height: number }): boolean {
+  return width >= MIN_TABLET_WIDTH && height >= MIN_TABLET_HEIGHT;
+}
+
 function getFormFactor({ width, height }: PlayLayoutOptions): FormFactor {
-  if (width >= MIN_TABLET_WIDTH && height >= MIN_TABLET_HEIGHT) return 'tablet';
+  if (isTabletSize({ width, height })) return 'tablet';
   return width >= MIN_LANDSCAPE_WIDTH && width > height ? 'landscape' : 'portrait';
 }
 

@@ -22,9 +22,6 @@ interface ChordPadViewProps {
   keyLabel: string | undefined;
 }
 
-/** A key cap needs a corner that the numeral does not reach. */
-const MIN_KEY_CAP_PAD_WIDTH = 72;
-
 export const ChordPadView = memo(function ChordPadView({
   chord,
   rect,
@@ -79,9 +76,7 @@ export const ChordPadView = memo(function ChordPadView({
       >
         {chord.symbol}
       </SurfaceText>
-      {keyLabel !== undefined && rect.width >= MIN_KEY_CAP_PAD_WIDTH && (
-        <KeyCap label={keyLabel} style={styles.keyCap} />
-      )}
+      {keyLabel !== undefined && <KeyCap label={keyLabel} style={styles.keyCap} />}
       {tagText && (
         <View style={styles.tag}>
           <SurfaceText allowFontScaling={false} style={styles.tagText}>
