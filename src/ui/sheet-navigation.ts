@@ -1,5 +1,5 @@
 import { router, useNavigation, useRoute } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 export interface SheetNavigation {
   /** Whether the sheet was opened from another sheet. */
@@ -26,15 +26,17 @@ export function useSheetNavigation(): SheetNavigation {
   const [savedScrollOffset] = useState(() => scrollOffsets.get(route));
   const sheetRoutes = navigation.getState()?.routes.filter(({ name }) => name !== 'index') ?? [];
   const hasParentSheet = sheetRoutes.length > 1;
-  useEffect(() => {
-    scrollOffsets.set(route, savedScrollOffset ?? 0);
-  }, [route, savedScrollOffset]);
+  const scrollOffset = useRef(savedScrollOffset ?? 0);
+  // Saved on unmount, because a browser's last scroll event can arrive later and read 0.
+  useEffect(() => () => void scrollOffsets.set(route, scrollOffset.current), [route]);
 
   return {
     hasParentSheet,
     isReturning: savedScrollOffset !== undefined,
     initialScrollOffset: savedScrollOffset ?? 0,
-    saveScrollOffset: (offset) => scrollOffsets.set(route, offset),
+    saveScrollOffset(offset) {
+      scrollOffset.current = offset;
+    },
     goBack: hasParentSheet ? router.back : returnToPlay,
   };
 }
