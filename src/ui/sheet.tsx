@@ -50,8 +50,8 @@ export function Sheet({
 
   useEscapeKey(navigation.goBack);
   useEffect(() => {
-    // In a browser, the next Tab then reaches the sheet's first control.
-    if (typeof document !== 'undefined') panelRef.current?.focus();
+    // In a browser, the next Tab then reaches the sheet's first control. Phones ignore it.
+    panelRef.current?.focus();
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 

@@ -3,6 +3,7 @@ import SettingsIcon from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../ui/icon-button';
 import { Sheet } from '../../ui/sheet';
+import { ProgressionSection } from '../progressions/progression-section';
 import { ArpeggioSection } from './arpeggio-section';
 import { InstrumentSection } from './instrument-section';
 import { KeySection } from './key-section';
@@ -36,6 +37,7 @@ export function SetupScreen(): ReactElement {
       <TempoSection />
       <MetronomeSection />
       <ArpeggioSection />
+      <ProgressionSection />
       <NoteLabelsSection />
       <PlayingAidsSection />
     </Sheet>
