@@ -40,7 +40,7 @@ export function Button({
       style={[styles.button, { backgroundColor }, style]}
       {...touchableProps}
     >
-      {Icon && <Icon aria-hidden size={18} color={color} />}
+      {Icon && <Icon aria-hidden size={18} color={color} style={styles.icon} />}
       <Text variant="label" color={color} style={styles.label}>
         {label}
       </Text>
@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.medium,
     borderRadius: radii.medium,
   },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -52,7 +52,7 @@ function renderToast(
   if (!text1) return null;
   return (
     <View testID="toast" role="alert" aria-hidden={!isVisible} style={styles.toast}>
-      <Icon aria-hidden size={22} color={iconColor} />
+      <Icon aria-hidden size={22} color={iconColor} style={styles.icon} />
       <View style={styles.texts}>
         <Text variant="label">{text1}</Text>
         {text2 ? <Text variant="caption">{text2}</Text> : null}
@@ -76,5 +76,6 @@ const styles = StyleSheet.create({
     boxShadow: `0 8px 28px ${colors.scrim}`,
     pointerEvents: 'none',
   },
+  icon: { flexShrink: 0 },
   texts: { flexShrink: 1, gap: spacing.hairline },
 });

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     userSelect: 'none',
     ...FOCUS_RING_STYLE,
   },
-  hovered: { filter: 'brightness(1.25)' },
+  hovered: { filter: 'brightness(1.15)' },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
   disabledChecked: { opacity: 0.8 },

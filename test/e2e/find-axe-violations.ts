@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 
-/** Returns each violation on the page as its rule and the elements that break it. */
-export async function findAxeViolations(page: Page): Promise<string[]> {
+/** Returns each violation within `selector` as its rule and the elements that break it. */
+export async function findAxeViolations(page: Page, selector = 'html'): Promise<string[]> {
   // Contrast is measured with opacity, so fades must have ended. A spinner never ends.
   await page.waitForFunction(() =>
     document
@@ -14,6 +14,8 @@ export async function findAxeViolations(page: Page): Promise<string[]> {
       ),
   );
   await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>('axe.run()');
+  const { violations } = await page.evaluate<axe.AxeResults>(
+    `axe.run(${JSON.stringify(selector)})`,
+  );
   return violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join(', ')}`);
 }

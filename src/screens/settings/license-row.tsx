@@ -51,5 +51,5 @@ export function LicenseRow({ entry, isExpanded, onToggle }: LicenseRowProps): Re
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.small },
-  text: { padding: spacing.large, paddingTop: 0, lineHeight: 19 },
+  text: { padding: spacing.large, paddingTop: spacing.small, lineHeight: 19 },
 });
