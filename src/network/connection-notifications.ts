@@ -2,7 +2,7 @@ import { subscribe } from 'valtio/vanilla';
 import type { Notifier } from '../notifications/notifier';
 import { describeDisconnection } from './connection-messages';
 import type { MidiModeState } from './connection-modes';
-import type { JamGuestState } from './jam/guest-state';
+import type { JamGuest } from './jam/jam-guest';
 
 /** Calls `listener` after each batch of changes to the proxy `state` that alters the selection. */
 function watchSelection<Value>(
@@ -18,16 +18,18 @@ function watchSelection<Value>(
   });
 }
 
-/** Reports what happens to a guest in a jam. The Connections screen reports a failure to join. */
-export function startGuestNotifications(state: JamGuestState, notifier: Notifier): void {
+/** Reports what the host or the network does to a guest, who is usually on Play. */
+export function startGuestNotifications(guest: JamGuest, notifier: Notifier): void {
+  const { state } = guest;
+  guest.subscribeToDisconnections((disconnection) =>
+    notifier.showNotification({ kind: 'info', ...describeDisconnection(disconnection) }),
+  );
   watchSelection(
     state,
     () => state.status,
     (status, previousStatus) => {
-      const { session, disconnection } = state;
-      if (disconnection && previousStatus !== 'joining') {
-        notifier.showNotification({ kind: 'info', ...describeDisconnection(disconnection) });
-      } else if (session && status === 'lost') {
+      const { session } = state;
+      if (session && status === 'lost') {
         notifier.showNotification({
           kind: 'error',
           message: `Lost touch with ${session.hostName}`,

@@ -1,0 +1,45 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useServices } from '../../services-context';
+import { BADGE_SIZE } from '../icon-badge';
+
+const FADE_DURATION_MS = 180;
+const RING_OFFSET = 4;
+
+interface ActivityLightProps {
+  channel: number;
+  color: string;
+}
+
+/** A ring around an avatar, lit while the guest on `channel` plays. A note costs no render. */
+export function ActivityLight({ channel, color }: ActivityLightProps): ReactElement {
+  const { subscribeToActivity } = useServices().connections.host;
+  const opacity = useSharedValue(0);
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(
+    () =>
+      subscribeToActivity((activity) => {
+        if (activity.channel !== channel) return;
+        opacity.set(activity.noteCount > 0 ? 1 : withTiming(0, { duration: FADE_DURATION_MS }));
+      }),
+    [subscribeToActivity, channel, opacity],
+  );
+
+  return (
+    <Animated.View
+      testID="activity-light"
+      style={[styles.ring, { borderColor: color, boxShadow: `0 0 12px ${color}` }, opacityStyle]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    position: 'absolute',
+    inset: -RING_OFFSET,
+    borderWidth: 2,
+    borderRadius: BADGE_SIZE / 2 + RING_OFFSET,
+  },
+});

@@ -1,0 +1,67 @@
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getProgramName } from '../../../midi/general-midi';
+import type { GuestSummary } from '../../../network/jam/host-state';
+import { IconButton } from '../../../ui/icon-button';
+import { Text } from '../../../ui/text';
+import { colors, spacing } from '../../../ui/tokens';
+import { useServices } from '../../services-context';
+import { LatencyLabel } from '../latency-label';
+import { getAvatarColor, PlayerAvatar } from '../player-avatar';
+import { ActivityLight } from './activity-light';
+
+export function GuestRow({ guest }: { guest: GuestSummary }): ReactElement {
+  const { host } = useServices().connections;
+  const { channel, name, instrumentPreset, latencyMs, isMuted, isReachable } = guest;
+
+  return (
+    <View testID="guest-row" style={styles.row}>
+      <View>
+        <ActivityLight channel={channel} color={getAvatarColor(name)} />
+        <PlayerAvatar name={name} isDimmed={isMuted || !isReachable} />
+      </View>
+      <View accessible style={styles.texts}>
+        <Text variant="label" numberOfLines={2}>
+          {name}
+        </Text>
+        <View style={styles.details}>
+          <Text variant="caption" color={isReachable ? colors.secondaryText : colors.warning}>
+            {isReachable ? getProgramName(instrumentPreset) : 'Reconnecting…'}
+          </Text>
+          {isReachable && <LatencyLabel latencyMs={latencyMs} />}
+        </View>
+      </View>
+      <IconButton
+        testID="mute-guest-button"
+        role="switch"
+        accessibilityLabel={`Mute ${name}`}
+        icon={isMuted ? VolumeX : Volume2}
+        isChecked={isMuted}
+        color={isMuted ? colors.warning : colors.secondaryText}
+        onPress={() => host.setGuestMuted(channel, !isMuted)}
+      />
+      <IconButton
+        testID="remove-guest-button"
+        accessibilityLabel={`Remove ${name}`}
+        icon={UserMinus}
+        color={colors.secondaryText}
+        onPress={() => host.removeGuest(channel)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.large,
+    paddingRight: spacing.hairline,
+    paddingVertical: spacing.small,
+  },
+  texts: { flex: 1, gap: spacing.hairline, paddingLeft: spacing.large },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.medium },
+});

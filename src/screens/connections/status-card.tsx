@@ -1,0 +1,69 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, type ButtonVariant } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Text } from '../../ui/text';
+import { colors, spacing } from '../../ui/tokens';
+import { IconBadge, type BadgeTone } from './icon-badge';
+import { LatencyLabel } from './latency-label';
+
+interface StatusAction {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  testID: string;
+}
+
+export interface StatusCardProps {
+  icon: LucideIcon | 'spinner';
+  tone?: BadgeTone;
+  title: string;
+  subtitle?: string;
+  latencyMs?: number | null;
+  /** What the state means for the user, or what to do next. */
+  message?: string;
+  actions?: readonly StatusAction[];
+  /** Shown between the message and the actions. */
+  children?: ReactNode;
+  testID?: string;
+}
+
+/** The state of one connection, with what the user can do about it. */
+export function StatusCard(props: StatusCardProps): ReactElement {
+  const { icon, tone, title, subtitle, latencyMs, message, actions, children, testID } = props;
+  return (
+    <Card testID={testID} isPadded style={styles.card}>
+      <View style={styles.header}>
+        <IconBadge icon={icon} tone={tone} />
+        {/* The latency changes each second, so it stays outside the live region. */}
+        <View role="status" aria-live="polite" style={styles.texts}>
+          <Text variant="heading">{title}</Text>
+          {subtitle ? (
+            <Text variant="caption" color={colors.secondaryText}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <LatencyLabel latencyMs={latencyMs ?? null} />
+      </View>
+      {message ? <Text color={colors.secondaryText}>{message}</Text> : null}
+      {children}
+      {actions && (
+        <View style={styles.actions}>
+          {actions.map((action) => (
+            <Button key={action.label} style={styles.action} {...action} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.large },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.large },
+  texts: { flex: 1, gap: spacing.hairline },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});
