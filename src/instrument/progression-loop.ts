@@ -45,6 +45,7 @@ export function startProgressionLoop(
     getBeatAtTime(beatGrid.getTimeline(), clock.getTimeMs()) / BEATS_PER_BAR,
   );
   let chords = initialChords;
+  let isStopped = false;
 
   const stepRunner = createStepRunner<LoopStep>(clock, (step) => {
     step.cancelNotification?.();
@@ -70,7 +71,8 @@ export function startProgressionLoop(
       const chordIndex = barIndex % chords.length;
       const chord = getElement(chords, chordIndex);
       const cancelNotification = clock.startTimeout(
-        () => onChordDue(chordIndex, chord, step.startTimeMs),
+        // After JavaScript was blocked, this timer can outlive its step and the loop.
+        () => !isStopped && onChordDue(chordIndex, chord, step.startTimeMs),
         step.startTimeMs - clock.getTimeMs(),
       );
       if (!arpOn) return { barIndex, noteIds: scheduleBlockChord(chord, step), cancelNotification };
@@ -101,6 +103,7 @@ export function startProgressionLoop(
       scheduleSteps();
     },
     stopLoop() {
+      isStopped = true;
       unsubscribeFromGrid();
       stepRunner.stopSequence();
       releaseGrid();

@@ -1,0 +1,171 @@
+import { createInstrumentFixture } from '../../test/fakes/instrument-fixture';
+
+test('Up-Down on Cmaj7 does not repeat its ends', () => {
+  const { pressPad, padChords, clock, log } = createInstrumentFixture({
+    arpOn: true,
+    arpPattern: 'upDown',
+  });
+  padChords.chooseQuality(1, 'major7');
+
+  pressPad('a', 1);
+  clock.advanceByMs(1600);
+
+  expect(log.getPlayedNotes()).toEqual([60, 64, 67, 71, 67, 64, 60]);
+});
+
+test.each([
+  ['1/4', 600],
+  ['1/8', 300],
+  ['1/16', 150],
+  ['1/8T', 200],
+] as const)('rate %s at 100 BPM steps every %d ms', (arpRate, intervalMs) => {
+  const { pressPad, clock, getOnsetTimesMs } = createInstrumentFixture({
+    arpOn: true,
+    arpRate,
+    tempo: 100,
+  });
+
+  pressPad('a', 1);
+  clock.advanceByMs(2.5 * intervalMs);
+
+  expect(getOnsetTimesMs()).toEqual([
+    0,
+    expect.closeTo(intervalMs),
+    expect.closeTo(2 * intervalMs),
+  ]);
+});
+
+test('a note lasts 90% of its step', () => {
+  const { pressPad, clock, log } = createInstrumentFixture({ arpOn: true });
+
+  pressPad('a', 1);
+  clock.advanceByMs(490);
+
+  expect(log.getNoteOffs().map((event) => event.timeMs)).toEqual([225, 475]);
+});
+
+test('releasing the pad stops it at once, with no timer left running', () => {
+  const { pressPad, releaseInput, clock, log } = createInstrumentFixture({ arpOn: true });
+  pressPad('a', 1);
+  clock.advanceByMs(300);
+
+  releaseInput('a');
+  clock.advanceByMs(1000);
+
+  expect([log.getNoteOffs().map((event) => event.timeMs), clock.getTimerCount()]).toEqual([
+    [225, 300],
+    0,
+  ]);
+});
+
+test.each([
+  [100, [100, 250, 500]],
+  [200, [200, 500]],
+])(
+  'pressed %d ms into a running beat, it joins the grid at least half a step later',
+  (offsetMs, expectedTimesMs) => {
+    const { pressPad, beatGrid, clock, getOnsetTimesMs } = createInstrumentFixture({ arpOn: true });
+    beatGrid.acquireGrid(0);
+    clock.advanceByMs(offsetMs);
+
+    pressPad('a', 1);
+    clock.advanceByMs(600 - offsetMs);
+
+    expect(getOnsetTimesMs()).toEqual(expectedTimesMs);
+  },
+);
+
+test('a chord change keeps the beat and restarts the pattern', () => {
+  const { pressPad, clock, log } = createInstrumentFixture({ arpOn: true });
+  pressPad('a', 1);
+  clock.advanceByMs(460);
+
+  pressPad('b', 5);
+  clock.advanceByMs(550);
+
+  expect(log.getNoteOns().map(({ timeMs, note }) => [timeMs, note])).toEqual([
+    [0, 60],
+    [250, 64],
+    [460, 67],
+    [750, 71],
+    [1000, 74],
+  ]);
+});
+
+test.each([
+  [{ tempo: 60 }, [0, 250, 700, 1200]],
+  [{ arpRate: '1/4' }, [0, 250, 500, 1000]],
+  [{ arpPattern: 'down' }, [0, 250, 500, 750, 1000]],
+  [{ inversion: 1 }, [0, 250, 500, 750, 1000]],
+] as const)('changing %p applies from the next step', (changes, expectedTimesMs) => {
+  const { pressPad, settings, clock, getOnsetTimesMs } = createInstrumentFixture({ arpOn: true });
+  pressPad('a', 1);
+  clock.advanceByMs(300);
+
+  settings.updateSettings(changes);
+  clock.advanceByMs(940);
+
+  expect(getOnsetTimesMs()).toEqual(expectedTimesMs.map((timeMs) => expect.closeTo(timeMs)));
+});
+
+test('a change of inversion keeps the position in the pattern', () => {
+  const { pressPad, settings, clock, log } = createInstrumentFixture({ arpOn: true });
+  pressPad('a', 1);
+  clock.advanceByMs(300);
+
+  settings.updateSettings({ inversion: 1 });
+  clock.advanceByMs(500);
+
+  expect(log.getPlayedNotes()).toEqual([60, 64, 72, 64]);
+});
+
+test('a change of sound applies to the steps already scheduled', () => {
+  const { pressPad, settings, clock, log } = createInstrumentFixture({ arpOn: true });
+  pressPad('a', 1);
+
+  settings.updateSettings({ instrumentPreset: 12 });
+  clock.advanceByMs(500);
+
+  expect(log.getNoteOns().map((event) => event.program)).toEqual([0, 12, 12]);
+});
+
+test('switching Arp on and off during a held chord leaves no gap, and ons and offs balance', () => {
+  const { pressPad, releaseInput, settings, clock, log } = createInstrumentFixture();
+  pressPad('a', 1);
+
+  settings.updateSettings({ arpOn: true });
+  const notesWithArp = log.getSoundingNotes();
+  clock.advanceByMs(300);
+  settings.updateSettings({ arpOn: false });
+  const notesWithoutArp = log.getSoundingNotes();
+  releaseInput('a');
+
+  expect([notesWithArp, notesWithoutArp, log.getSoundingNotes()]).toEqual([[60], [60, 64, 67], []]);
+});
+
+test('no step is missed while JavaScript is blocked for 400 ms at a time', () => {
+  const { pressPad, clock, getOnsetTimesMs } = createInstrumentFixture({
+    arpOn: true,
+    arpRate: '1/16',
+    tempo: 240,
+  });
+  pressPad('a', 1);
+
+  for (let blockIndex = 0; blockIndex < 5; blockIndex += 1) {
+    clock.advanceByMs(200);
+    clock.blockForMs(400);
+  }
+  clock.advanceByMs(10);
+
+  expect(getOnsetTimesMs()).toEqual(Array.from({ length: 49 }, (_, index) => index * 62.5));
+});
+
+test('steps that a longer block overtook are skipped, not played in a burst', () => {
+  const { pressPad, clock, getOnsetTimesMs } = createInstrumentFixture({ arpOn: true });
+  pressPad('a', 1);
+
+  clock.blockForMs(1900);
+  clock.advanceByMs(200);
+
+  expect(getOnsetTimesMs()).toEqual([0, 250, 500, 2000]);
+});

@@ -1,0 +1,201 @@
+import { createInstrumentFixture } from '../../test/fakes/instrument-fixture';
+
+describe('held pads', () => {
+  test('the later of two pads sounds', () => {
+    const { pressPad, log } = createInstrumentFixture();
+
+    pressPad('a', 1);
+    pressPad('b', 5);
+
+    expect(log.getSoundingNotes()).toEqual([67, 71, 74]);
+  });
+
+  test('releasing the later pad returns to the earlier one', () => {
+    const { pressPad, releaseInput, log } = createInstrumentFixture();
+    pressPad('a', 1);
+    pressPad('b', 5);
+
+    releaseInput('b');
+
+    expect(log.getSoundingNotes()).toEqual([60, 64, 67]);
+  });
+
+  test('releasing the earlier pad changes nothing', () => {
+    const { pressPad, releaseInput, log } = createInstrumentFixture();
+    pressPad('a', 1);
+    pressPad('b', 5);
+    const eventCount = log.events.length;
+
+    releaseInput('a');
+
+    expect(log.events).toHaveLength(eventCount);
+  });
+
+  test('sliding to another pad changes the chord', () => {
+    const { pressPad, chordPads, log } = createInstrumentFixture();
+    pressPad('a', 1);
+
+    chordPads.moveInput('a', 2);
+
+    expect(log.getSoundingNotes()).toEqual([62, 65, 69]);
+  });
+
+  test.each([
+    [{ inversion: 1 }, [64, 67, 72]],
+    [{ voicing: 'open' }, [52, 60, 67]],
+  ] as const)('changing %p re-voices the chord', (changes, expectedNotes) => {
+    const { pressPad, settings, log } = createInstrumentFixture();
+    pressPad('a', 1);
+
+    settings.updateSettings(changes);
+
+    expect(log.getSoundingNotes()).toEqual(expectedNotes);
+  });
+
+  test('changing the quality re-voices the chord', () => {
+    const { pressPad, padChords, log } = createInstrumentFixture();
+    pressPad('a', 1);
+
+    padChords.chooseQuality(1, 'major7');
+
+    expect(log.getSoundingNotes()).toEqual([60, 64, 67, 71]);
+  });
+
+  test('changing the quality of another pad does not strike the chord again', () => {
+    const { pressPad, padChords, log } = createInstrumentFixture();
+    pressPad('a', 1);
+
+    padChords.chooseQuality(5, 'dominant7');
+
+    expect(log.getPlayedNotes()).toEqual([60, 64, 67]);
+  });
+
+  test.each([{ key: 2 }, { scale: 'pentatonicMajor' }, { octave: 3 }] as const)(
+    'changing %p releases the chord',
+    (changes) => {
+      const { pressPad, settings, log } = createInstrumentFixture();
+      pressPad('a', 1);
+
+      settings.updateSettings(changes);
+
+      expect(log.getSoundingNotes()).toEqual([]);
+    },
+  );
+});
+
+describe('qualities', () => {
+  test('a chosen quality survives a key change', () => {
+    const { padChords, settings } = createInstrumentFixture();
+    padChords.chooseQuality(5, 'dominant7');
+
+    settings.updateSettings({ key: 3 });
+
+    expect(padChords.getChord(5).symbol).toBe('B♭7');
+  });
+
+  test('a chosen quality belongs to its scale', () => {
+    const { padChords, settings } = createInstrumentFixture();
+    padChords.chooseQuality(5, 'dominant7');
+
+    settings.updateSettings({ scale: 'naturalMinor' });
+
+    expect(padChords.getChord(5).symbol).toBe('Gm');
+  });
+
+  test('reset restores the diatonic triads', () => {
+    const { padChords } = createInstrumentFixture();
+    padChords.chooseQuality(2, 'major');
+
+    padChords.resetQualities();
+
+    expect(padChords.state.chords.map((chord) => chord.symbol).join(' ')).toBe(
+      'C Dm Em F G Am Bdim',
+    );
+  });
+});
+
+describe('smooth chord changes', () => {
+  test('a chord takes the inversion nearest the previous one', () => {
+    const { pressPad, releaseInput, soundingChord } = createInstrumentFixture({
+      smoothChordsOn: true,
+    });
+    pressPad('a', 1);
+    releaseInput('a');
+
+    pressPad('a', 5);
+
+    expect(soundingChord.state.chord?.slashSymbol).toBe('G/B');
+  });
+
+  test('the inversion setting still re-voices a held chord', () => {
+    const { pressPad, settings, log } = createInstrumentFixture({ smoothChordsOn: true });
+    pressPad('a', 1);
+
+    settings.updateSettings({ inversion: 2 });
+
+    expect(log.getSoundingNotes()).toEqual([67, 72, 76]);
+  });
+});
+
+describe('Hold', () => {
+  function createLatchedFixture() {
+    const fixture = createInstrumentFixture();
+    fixture.chordPads.setLatchEnabled(true);
+    fixture.pressPad('a', 1);
+    fixture.releaseInput('a');
+    return fixture;
+  }
+  type Fixture = ReturnType<typeof createLatchedFixture>;
+
+  test('keeps the last chord sounding', () => {
+    expect(createLatchedFixture().log.getSoundingNotes()).toEqual([60, 64, 67]);
+  });
+
+  test('latches another pad in its stead', () => {
+    const { pressPad, releaseInput, log } = createLatchedFixture();
+
+    pressPad('a', 4);
+    releaseInput('a');
+
+    expect(log.getSoundingNotes()).toEqual([65, 69, 72]);
+  });
+
+  test.each<[string, (fixture: Fixture) => void]>([
+    [
+      'a tap on the latched pad',
+      ({ pressPad, releaseInput }) => {
+        pressPad('a', 1);
+        releaseInput('a');
+      },
+    ],
+    ['turning Hold off', ({ chordPads }) => chordPads.setLatchEnabled(false)],
+    ['a key change', ({ settings }) => settings.updateSettings({ key: 7 })],
+    [
+      'a cancelled touch',
+      ({ pressPad, cancelInput }) => {
+        pressPad('a', 4);
+        cancelInput('a');
+      },
+    ],
+    ['releasing the held notes', ({ releaseHeldNotes }) => releaseHeldNotes()],
+  ])('ends with %s', (_, performAction) => {
+    const fixture = createLatchedFixture();
+
+    performAction(fixture);
+
+    expect(fixture.log.getSoundingNotes()).toEqual([]);
+  });
+});
+
+test('the recent chords are the last four different ones', () => {
+  const { pressPad, soundingChord } = createInstrumentFixture();
+
+  for (const degree of [2, 6, 4, 4, 5, 1] as const) pressPad('a', degree);
+
+  expect(soundingChord.state.recentChords.map((chord) => chord.symbol)).toEqual([
+    'Am',
+    'F',
+    'G',
+    'C',
+  ]);
+});

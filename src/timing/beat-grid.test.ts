@@ -1,0 +1,35 @@
+import { createFakeClock } from '../../test/fakes/fake-clock';
+import { createBeatGrid, getBeatAtTime } from './beat-grid';
+
+test('the first user starts the grid, and a second one joins its beat', () => {
+  const clock = createFakeClock(1000);
+  const grid = createBeatGrid(clock, 120);
+
+  grid.acquireGrid(60);
+  clock.advanceByMs(700);
+  grid.acquireGrid(0);
+
+  expect(grid.getTimeline().originMs).toBe(1060);
+});
+
+test('the grid is active until its last user releases it', () => {
+  const grid = createBeatGrid(createFakeClock(), 120);
+  const [releaseFirst, releaseSecond] = [grid.acquireGrid(0), grid.acquireGrid(0)];
+
+  releaseFirst();
+  releaseFirst();
+  const isActiveWithOneUser = grid.isActive();
+  releaseSecond();
+
+  expect([isActiveWithOneUser, grid.isActive()]).toEqual([true, false]);
+});
+
+test('a tempo change keeps the beat position', () => {
+  const clock = createFakeClock();
+  const grid = createBeatGrid(clock, 120);
+  clock.advanceByMs(1250);
+
+  grid.setTempo(97);
+
+  expect(getBeatAtTime(grid.getTimeline(), 1250)).toBeCloseTo(2.5);
+});
