@@ -13,6 +13,7 @@ export function createWindowPlatform(clock: Clock, network: NetworkPlatform): Pl
     clock,
     random: Math.random,
     createUuid: () => crypto.randomUUID(),
+    getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
     audio: createDesktopAudioPlatform(),
     network,
     openDatabase: openSqliteDatabase,

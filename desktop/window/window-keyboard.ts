@@ -10,6 +10,7 @@ declare global {
 export function createWindowKeyboard(): Keyboard {
   return {
     subscribeToKeys,
+    subscribeToEscapeKey,
     getLayout: async () => (await navigator.keyboard?.getLayoutMap()) ?? new Map(),
     commandKeyName: navigator.userAgent.includes('Macintosh') ? '⌘' : 'Ctrl',
   };
@@ -52,6 +53,15 @@ function subscribeToKeys({ onKeyDown, onKeyUp }: KeyHandlers): () => void {
   window.addEventListener('keydown', handleKeyDown, options);
   window.addEventListener('keyup', handleKeyUp, options);
   return () => controller.abort();
+}
+
+function subscribeToEscapeKey(listener: () => void): () => void {
+  function handleKeyDown({ key, repeat }: KeyboardEvent): void {
+    if (key === 'Escape' && !repeat && !document.querySelector('[aria-modal=true]')) listener();
+  }
+  // In the capture phase, because a focused TextInput stops the event from bubbling.
+  window.addEventListener('keydown', handleKeyDown, true);
+  return () => window.removeEventListener('keydown', handleKeyDown, true);
 }
 
 function isInside(event: Event, selector: string): boolean {

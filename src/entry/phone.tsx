@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues, randomUUID } from 'expo-crypto';
 import { DeviceType, deviceType } from 'expo-device';
 import { Platform } from 'react-native';
 import { openSqliteDatabase } from '../platform/open-sqlite-database';
@@ -20,6 +20,7 @@ startApp({
   clock,
   random: Math.random,
   createUuid: randomUUID,
+  getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
   audio: createPhoneAudioPlatform({ isTablet }),
   network: createPhoneNetworkPlatform(clock),
   openDatabase: openSqliteDatabase,

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { EscapeKeyContext } from '../ui/key-bindings';
 import { ToastHost } from '../ui/toast-host';
 import { colors } from '../ui/tokens';
 import { PlayScreen } from './play/play-screen';
@@ -15,7 +16,7 @@ import { useAppReady } from './use-app-ready';
  * every touch, and Play has to stay playable beside a sheet.
  */
 export function RootLayout(): ReactElement {
-  const { notifier } = useServices();
+  const { notifier, platform } = useServices();
   const isReady = useAppReady();
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -25,11 +26,11 @@ export function RootLayout(): ReactElement {
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="light" />
       {isReady && (
-        <>
+        <EscapeKeyContext value={platform.keyboard?.subscribeToEscapeKey ?? null}>
           <PlayScreen />
           <Slot />
           <ToastHost subscribe={notifier.subscribe} />
-        </>
+        </EscapeKeyContext>
       )}
     </GestureHandlerRootView>
   );

@@ -1,5 +1,6 @@
 import { subscribe } from 'valtio/vanilla';
 import { createCoreServices, type CoreServices } from './core-services';
+import { createConnectionServices, type ConnectionServices } from './create-connection-services';
 import { createRecordingServices, type RecordingServices } from './create-recording-services';
 import type { Platform } from './platform';
 import { startSound } from './start-sound';
@@ -7,6 +8,7 @@ import { createTour, type Tour } from './tour';
 
 export interface Services extends CoreServices {
   recordings: RecordingServices;
+  connections: ConnectionServices;
   tour: Tour;
 }
 
@@ -22,5 +24,10 @@ export function createServices(platform: Platform): Services {
       guide.chooseProgression(null);
   });
 
-  return { ...core, recordings, tour: createTour(core, recordings.draft) };
+  return {
+    ...core,
+    recordings,
+    connections: createConnectionServices(core),
+    tour: createTour(core, recordings.draft),
+  };
 }

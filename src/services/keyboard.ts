@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../base/emitter';
+import type { Subscribe, Unsubscribe } from '../base/emitter';
 
 export interface KeyPress {
   /** The physical key, as in `KeyboardEvent.code`. */
@@ -21,6 +21,8 @@ export interface KeyHandlers {
 
 export interface Keyboard {
   subscribeToKeys: (handlers: KeyHandlers) => Unsubscribe;
+  /** Notifies of Escape, also in a field, unless a modal dialog is open and handles it itself. */
+  subscribeToEscapeKey: Subscribe<void>;
   /** The character printed on each physical key, by code. Empty where the layout is unknown. */
   getLayout: () => Promise<ReadonlyMap<string, string>>;
   /** The name of the shortcut modifier on this computer. */

@@ -3,6 +3,7 @@ import type { AppState } from '../base/app-state';
 import type { Subscribe } from '../base/emitter';
 import type { FileExporter } from '../base/file-exporter';
 import type { RandomSource } from '../base/random';
+import type { RandomBytesSource } from '../network/jam/peer-identity';
 import type { NetworkPlatform } from '../network/network-platform';
 import type { Database } from '../storage/database';
 import type { Clock } from '../timing/clock';
@@ -14,6 +15,7 @@ export interface Platform {
   random: RandomSource;
   /** From a cryptographic source. */
   createUuid: () => string;
+  getRandomBytes: RandomBytesSource;
   audio: AudioPlatform;
   network: NetworkPlatform;
   openDatabase: () => Promise<Database>;

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { createContext, use, useEffect } from 'react';
+import type { Subscribe } from '../base/emitter';
 
 interface KeyDownProps {
   onKeyDown: (event: { key: string; preventDefault: () => void }) => void;
@@ -16,15 +17,11 @@ export function createKeyDownProps(actionsByKey: Record<string, () => void>): Ke
   };
 }
 
-/** Calls `onEscape` wherever the focus is, unless a dialog or menu is open. Phones have no `document`. */
+/** The keyboard's Escape presses, or `null` on a device without a keyboard. */
+export const EscapeKeyContext = createContext<Subscribe<void> | null>(null);
+
+/** Calls `onEscape` wherever the focus is, unless a dialog or menu is open. */
 export function useEscapeKey(onEscape: () => void): void {
-  useEffect(() => {
-    if (typeof document === 'undefined') return;
-    function handleKeyDown({ key, repeat }: KeyboardEvent): void {
-      if (key === 'Escape' && !repeat && !document.querySelector('[aria-modal="true"]')) onEscape();
-    }
-    // In the capture phase, because a focused TextInput stops the event from bubbling.
-    document.addEventListener('keydown', handleKeyDown, true);
-    return () => document.removeEventListener('keydown', handleKeyDown, true);
-  }, [onEscape]);
+  const subscribeToEscapeKey = use(EscapeKeyContext);
+  useEffect(() => subscribeToEscapeKey?.(onEscape), [subscribeToEscapeKey, onEscape]);
 }

@@ -13,6 +13,8 @@ export type FakePlatformOverrides = Partial<Omit<Platform, 'clock' | 'audio'>> &
 };
 
 let uuidCount = 0;
+/** Shared, so that two fake devices never get the same peer id. */
+const sharedRandom = createSeededRandom(2);
 
 /** A phone in virtual time, with a real SQLite database in memory. */
 export async function createFakePlatform({
@@ -31,6 +33,7 @@ export async function createFakePlatform({
     clock,
     random: createSeededRandom(1),
     createUuid: () => `00000000-0000-4000-8000-${String(++uuidCount).padStart(12, '0')}`,
+    getRandomBytes: (length) => Uint8Array.from({ length }, () => sharedRandom() * 256),
     audio,
     network: networkDevice,
     openDatabase: async () => database,

@@ -1,11 +1,12 @@
 import type { ViewStyle } from 'react-native';
-import { useReducedMotion, type CSSTransitionProperties } from 'react-native-reanimated';
+import type { CSSTransitionProperties } from 'react-native-reanimated';
+import { useSurface } from './surface/surface-context';
 
 const FADE_DURATION_MS = 180;
 
 /** Returns the style of a highlight that appears at once and fades out, for an `Animated.View`. */
 export function useReleaseFade(isLit: boolean): ViewStyle & CSSTransitionProperties {
-  const isMotionReduced = useReducedMotion();
+  const { isMotionReduced } = useSurface();
   return {
     opacity: isLit ? 1 : 0,
     transitionProperty: 'opacity',

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import SettingsIcon from 'lucide-react-native/icons/settings';
+import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../ui/icon-button';
 import { Sheet } from '../../ui/sheet';
@@ -21,12 +22,20 @@ export function SetupScreen(): ReactElement {
       title="Setup"
       testID="setup-screen"
       headerActions={
-        <IconButton
-          testID="setup-settings-button"
-          accessibilityLabel="Settings"
-          icon={SettingsIcon}
-          onPress={() => router.push('/settings')}
-        />
+        <>
+          <IconButton
+            testID="setup-connections-button"
+            accessibilityLabel="Connections"
+            icon={Wifi}
+            onPress={() => router.push('/connections')}
+          />
+          <IconButton
+            testID="setup-settings-button"
+            accessibilityLabel="Settings"
+            icon={SettingsIcon}
+            onPress={() => router.push('/settings')}
+          />
+        </>
       }
     >
       <OverrideNotice />

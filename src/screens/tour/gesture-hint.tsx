@@ -4,13 +4,13 @@ import Animated, {
   Easing,
   interpolate,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
 import { colors } from '../../ui/tokens';
 import { LAYERS } from '../play/surface/pointer-tracker';
+import { useSurface } from '../play/surface/surface-context';
 import type { HintPath } from './tour-layout';
 
 const HALO_DIAMETER = 56;
@@ -22,11 +22,12 @@ const STATIC_PROGRESS = 0.5;
 
 /** A fingertip that shows the slide, or a ring that pulses on the control to press. */
 export function GestureHint({ start, end }: HintPath): ReactElement {
-  const isMotionReduced = useReducedMotion();
+  const { isMotionReduced } = useSurface();
   const isSlide = start.x !== end.x || start.y !== end.y;
-  const progress = useSharedValue(isMotionReduced ? STATIC_PROGRESS : 0);
+  const progress = useSharedValue(0);
 
   useEffect(() => {
+    progress.set(isMotionReduced ? STATIC_PROGRESS : 0);
     if (isMotionReduced) return;
     const duration = isSlide ? SLIDE_DURATION_MS : PULSE_DURATION_MS;
     progress.set(withRepeat(withTiming(1, { duration, easing: Easing.inOut(Easing.quad) }), -1));

@@ -8,6 +8,7 @@ export interface Surface {
   coveredX: number;
   /** During the tour, the only areas whose controls respond. */
   enabledRects: readonly Rect[] | null;
+  isMotionReduced: boolean;
 }
 
 export const SurfaceContext = createContext<Surface | null>(null);

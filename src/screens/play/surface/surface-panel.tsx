@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useEscapeKey } from '../../../ui/key-bindings';
 import { colors, radii } from '../../../ui/tokens';
 import { containsPoint, getRectStyle, type Rect } from '../layout/rect';
@@ -24,7 +24,7 @@ export function SurfacePanel({ rect, exemptRects, onDismiss }: SurfacePanelProps
   useEscapeKey(onDismiss);
   useEffect(() => tracker.subscribeToStarts((point) => dismissIfOutside(point)), [tracker]);
   useEffect(() => {
-    if (typeof document !== 'undefined') return;
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onDismiss();
       return true;

@@ -1,12 +1,13 @@
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services-context';
 import { createPointerEventProps } from './pointer-event-props';
 import { createPointerTracker } from './pointer-tracker';
 import { SurfaceContext, type Surface } from './surface-context';
 import { createTouchEventProps } from './touch-event-props';
+import { useAccessibilitySetting } from './use-accessibility-setting';
 
-interface TouchSurfaceProps extends Omit<Surface, 'tracker'> {
+interface TouchSurfaceProps extends Pick<Surface, 'coveredX' | 'enabledRects'> {
   children: ReactNode;
 }
 
@@ -21,16 +22,17 @@ export function TouchSurface({
 }: TouchSurfaceProps): ReactElement {
   const { platform } = useServices();
   const [tracker] = useState(createPointerTracker);
+  const isMotionReduced = useAccessibilitySetting('reduceMotionChanged');
   const surface = useMemo(
-    () => ({ tracker, coveredX, enabledRects }),
-    [tracker, coveredX, enabledRects],
+    () => ({ tracker, coveredX, enabledRects, isMotionReduced }),
+    [tracker, coveredX, enabledRects, isMotionReduced],
   );
   const usesTouchEvents = platform.pointerEventFamily === 'touch';
   const eventProps = useMemo(
     () => (usesTouchEvents ? createTouchEventProps(tracker) : createPointerEventProps(tracker)),
     [tracker, usesTouchEvents],
   );
-  const isScreenReaderEnabled = useScreenReaderEnabled();
+  const isScreenReaderEnabled = useAccessibilitySetting('screenReaderChanged');
 
   useEffect(() => {
     tracker.setCoveredX(coveredX);
@@ -58,16 +60,6 @@ export function TouchSurface({
       <SurfaceContext value={surface}>{children}</SurfaceContext>
     </View>
   );
-}
-
-function useScreenReaderEnabled(): boolean {
-  const [isEnabled, setEnabled] = useState(false);
-  useEffect(() => {
-    void AccessibilityInfo.isScreenReaderEnabled().then(setEnabled);
-    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setEnabled);
-    return () => subscription?.remove();
-  }, []);
-  return isEnabled;
 }
 
 const styles = StyleSheet.create({

@@ -13,6 +13,7 @@ import { useProxySelector } from '../../use-proxy-selector';
 import type { PlayLayout } from '../layout/play-layout';
 import { BarButton } from './bar-button';
 import { BeatIndicator } from './beat-indicator';
+import { ConnectionsButton } from './connections-button';
 import { HelpMenu } from './help-menu';
 import { Readout } from './readout';
 import { RecordButton } from './record-button';
@@ -85,6 +86,7 @@ export const TopBar = memo(function TopBar({
       >
         {hasUnsavedRecording && <View style={styles.warningDot} />}
       </BarButton>
+      <ConnectionsButton rect={topBar.connections} />
       {topBar.help && <HelpMenu rect={topBar.help} />}
       {topBar.settings && (
         <BarButton
