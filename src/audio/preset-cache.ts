@@ -52,15 +52,6 @@ export function createPresetCache({
   const getPrograms = (status: Entry['status']): number[] =>
     [...entries].filter(([, entry]) => entry.status === status).map(([program]) => program);
 
-  function publishState(): void {
-    state.loadingPrograms = getPrograms('loading');
-    state.hasBankFailed = getPrograms('failed').length > 0 || isRetrying();
-  }
-
-  function isRetrying(): boolean {
-    return state.hasBankFailed && state.loadingPrograms.length > 0;
-  }
-
   function evictUnusedPresets(): void {
     const retainedPrograms = getRetainedPrograms();
     const candidates = [...entries]
@@ -84,7 +75,8 @@ export function createPresetCache({
       Object.assign(entry, { status: 'failed', preset: null, buffers: [] });
       if (!state.hasBankFailed) reportFailure(error);
     }
-    publishState();
+    state.hasBankFailed = getPrograms('failed').length > 0;
+    state.loadingPrograms = getPrograms('loading');
   }
 
   function loadProgram(program: number): Promise<void> {
@@ -102,7 +94,7 @@ export function createPresetCache({
     };
     entries.set(program, entry);
     entry.completion = fillEntry(entry, program, samples);
-    publishState();
+    state.loadingPrograms = getPrograms('loading');
     return entry.completion;
   }
 

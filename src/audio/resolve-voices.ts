@@ -3,7 +3,7 @@ import { getElement } from '../base/get-element';
 import { applyModulators } from './apply-modulators';
 import type { LoopRange } from './audio-graph';
 import { convertCentsToHz, convertCentsToRatio, convertDbToGain } from './audio-units';
-import { SAMPLE_FULL_SCALE, type Generators, type Preset, type Sample } from './sound-bank-format';
+import type { Generators, Preset, Sample } from './sound-bank-format';
 import type { Envelope, Lfo, LowPassFilter, VoiceParameters } from './voice-parameters';
 
 // Units and ranges are those of SoundFont 2.04, section 8.1.3. Where it leaves room, this
@@ -16,6 +16,9 @@ const FLAT_RESONANCE_DB = -3.01;
 /** 16 ms: a shorter release clicks. */
 const MIN_RELEASE_TIMECENTS = -7200;
 const ENVELOPE_SCALING_CENTER_NOTE = 60;
+const COARSE_OFFSET_FRAME_COUNT = 32_768;
+const LOOP_CONTINUOUSLY = 1;
+const LOOP_UNTIL_RELEASE = 3;
 
 export interface ResolvedVoice extends VoiceParameters {
   sampleIndex: number;
@@ -51,14 +54,38 @@ function resolveFramesPerSecond(generators: Generators, sample: Sample, note: nu
   return sample.sampleRate * convertCentsToRatio(noteCents + 100 * coarseTune + fineTune);
 }
 
-/** Mode 3 asks for the loop to end on release; here it loops on through the release. */
+function getFrameOffset(generators: Generators, point: 'start' | 'startloop' | 'endloop'): number {
+  const coarseOffset = COARSE_OFFSET_FRAME_COUNT * generators[`${point}AddrsCoarseOffset`];
+  return coarseOffset + Math.round(generators[`${point}AddrsOffset`]);
+}
+
+function getFrameCount(sample: Sample): number {
+  return sample.byteLength / Int16Array.BYTES_PER_ELEMENT;
+}
+
 function resolveLoop(generators: Generators, sample: Sample): LoopRange | null {
-  if (generators.sampleModes % 2 === 0) return null;
-  const frameCount = sample.byteLength / Int16Array.BYTES_PER_ELEMENT;
+  const { sampleModes } = generators;
+  if (sampleModes !== LOOP_CONTINUOUSLY && sampleModes !== LOOP_UNTIL_RELEASE) return null;
+  const startFrame = sample.loopStartFrame + getFrameOffset(generators, 'startloop');
+  const endFrame = sample.loopEndFrame + getFrameOffset(generators, 'endloop');
   return {
-    startFrame: Math.max(sample.loopStartFrame + generators.startloopAddrsOffset, 0),
-    endFrame: Math.min(sample.loopEndFrame + generators.endloopAddrsOffset, frameCount),
+    startFrame: Math.max(startFrame, 0),
+    endFrame: Math.min(endFrame, getFrameCount(sample)),
   };
+}
+
+/**
+ * Web Audio cannot leave a loop at a scheduled time, so a sample that loops until release keeps
+ * looping, and fades over the time that the frames after its loop would have taken.
+ */
+function resolveVolumeEnvelope(generators: Generators, sample: Sample, note: number): Envelope {
+  const envelope = resolveEnvelope(generators, 'Vol', note);
+  if (generators.sampleModes !== LOOP_UNTIL_RELEASE) return envelope;
+  const tailFrameCount = getFrameCount(sample) - sample.loopEndFrame;
+  const tailSeconds = tailFrameCount / resolveFramesPerSecond(generators, sample, note);
+  const minSeconds = convertTimecentsToSeconds(MIN_RELEASE_TIMECENTS);
+  const releaseSeconds = clampNumber(tailSeconds, minSeconds, envelope.releaseSeconds);
+  return { ...envelope, releaseSeconds };
 }
 
 /** Returns `null` for a filter that stays above the audible range, which saves a node. */
@@ -103,11 +130,11 @@ export function resolveVoices(preset: Preset, note: number, velocity: number): R
     return {
       sampleIndex: zone.sampleIndex,
       framesPerSecond: resolveFramesPerSecond(generators, sample, note),
-      startFrame: Math.max(Math.round(generators.startAddrsOffset), 0),
+      startFrame: Math.max(getFrameOffset(generators, 'start'), 0),
       loop: resolveLoop(generators, sample),
-      gain: convertDbToGain(preset.trimDb - attenuationDb) / SAMPLE_FULL_SCALE,
+      gain: convertDbToGain(preset.trimDb - attenuationDb),
       pan: clampNumber(generators.pan / 500, -1, 1),
-      volumeEnvelope: resolveEnvelope(generators, 'Vol', note),
+      volumeEnvelope: resolveVolumeEnvelope(generators, sample, note),
       modulationEnvelope: resolveEnvelope(generators, 'Mod', note),
       pitchEnvelopeCents: generators.modEnvToPitch,
       filter: resolveFilter(generators, resonanceDb),

@@ -1,5 +1,5 @@
 import type { AudioGraph, SampleBuffer } from './audio-graph';
-import type { Sample } from './sound-bank-format';
+import { SAMPLE_FULL_SCALE, type Sample } from './sound-bank-format';
 import type { SoundBankReader } from './sound-bank-reader';
 
 /** Decoded samples. Presets that use the same sample share its buffer. */
@@ -19,13 +19,21 @@ export function getDecodedByteCount(samples: readonly Sample[]): number {
   return 2 * [...byteLengths.values()].reduce((sum, byteLength) => sum + byteLength, 0);
 }
 
+/** The scale cannot be left to a voice's gain: Chromium cuts off a decay from so small a value. */
+function normalizeFrames(int16Frames: Int16Array): Float32Array<ArrayBuffer> {
+  const frames = new Float32Array(int16Frames.length);
+  for (let index = 0; index < frames.length; index++) {
+    frames[index] = (int16Frames[index] ?? 0) / SAMPLE_FULL_SCALE;
+  }
+  return frames;
+}
+
 export function createSampleStore(reader: SoundBankReader, graph: AudioGraph): SampleStore {
   const buffersByKey = new Map<string, Promise<SampleBuffer>>();
 
   async function decodeSample(sample: Sample): Promise<SampleBuffer> {
     try {
-      // Converted without scaling, which is one native call and no loop in JavaScript.
-      return graph.createBuffer(new Float32Array(await reader.readSample(sample)));
+      return graph.createBuffer(normalizeFrames(await reader.readSample(sample)));
     } catch (error) {
       buffersByKey.delete(getSampleKey(sample));
       throw error;

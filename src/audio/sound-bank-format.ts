@@ -1,6 +1,6 @@
 export const PROGRAM_COUNT = 128;
 
-/** The magnitude of a full-scale frame. Frames stay at this scale until a voice's amplifier. */
+/** The magnitude of a full-scale int16 frame. */
 export const SAMPLE_FULL_SCALE = 32_768;
 
 /** The default sound has a small file of its own, so that launch does not open the large one. */
@@ -15,8 +15,11 @@ export interface ByteRange {
 /** The SoundFont 2.04 generators that the sampler implements (section 8.1), with their defaults. */
 export const DEFAULT_GENERATORS = {
   startAddrsOffset: 0,
+  startAddrsCoarseOffset: 0,
   startloopAddrsOffset: 0,
+  startloopAddrsCoarseOffset: 0,
   endloopAddrsOffset: 0,
+  endloopAddrsCoarseOffset: 0,
   sampleModes: 0,
   overridingRootKey: -1,
   scaleTuning: 100,

@@ -51,6 +51,7 @@ export function startVoice(
   const { source, amplifier, envelopeRoutes } = nodes;
   const releaseTimeConstant = getTimeConstant(volumeEnvelope.releaseSeconds);
   const attackEndSeconds = volumeEnvelope.delaySeconds + volumeEnvelope.attackSeconds;
+  const heldEndTime = startTime + Math.min(getHeldSeconds(volumeEnvelope), getSampleSeconds(sound));
 
   function getAmplitude(time: number): number {
     const heldSeconds = Math.min(time, voice.releaseTime) - startTime;
@@ -63,13 +64,13 @@ export function startVoice(
     amplifier.gain.cancelAndHoldAtTime(time);
     amplifier.gain.setTargetAtTime(0, time, timeConstant);
     voice.releaseTime = Math.min(voice.releaseTime, time);
-    voice.endTime = Math.min(voice.endTime, time + getFallSeconds(amplitude, timeConstant));
+    voice.endTime = Math.min(heldEndTime, time + getFallSeconds(amplitude, timeConstant));
     source.stop(voice.endTime);
   }
 
   const voice = {
     startTime,
-    endTime: startTime + Math.min(getHeldSeconds(volumeEnvelope), getSampleSeconds(sound)),
+    endTime: heldEndTime,
     releaseTime: Infinity,
     getGain(time: number): number {
       const isAttacking = time < Math.min(startTime + attackEndSeconds, voice.releaseTime);

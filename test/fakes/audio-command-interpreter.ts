@@ -113,8 +113,8 @@ export function createCommandInterpreter(
     const vibratoCents = targetsByParameterId.get(`${vibratoId}.gain`) ?? 0;
     return {
       note: Math.round((detuneCents + (isSampled ? FAKE_ROOT_NOTE * 100 : TONE_BASE_CENTS)) / 100),
-      program: isSampled ? (frames[0] ?? null) : null,
-      velocity: isSampled ? Math.round(peakGain * SAMPLE_FULL_SCALE * 127) : null,
+      program: isSampled ? (frames[0] ?? 0) * SAMPLE_FULL_SCALE : null,
+      velocity: isSampled ? Math.round(peakGain * 127) : null,
       modulation: vibratoId ? Math.round((vibratoCents / MAX_VIBRATO_CENTS) * 127) : null,
       startTimeMs,
       endTimeMs: endTimeMs ?? null,
