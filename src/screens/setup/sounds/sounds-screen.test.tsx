@@ -82,6 +82,7 @@ test('a sound is busy while it loads', async () => {
 
 test('says so when the sound bank fails', async () => {
   const { audio } = await openSounds();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   audio.setBankFailing(true);
 
   await pressControl(`favorite-sound-${MARIMBA}`);
