@@ -1,6 +1,10 @@
 import type { Disconnection } from './jam/guest-state';
 import { MAX_GUEST_COUNT } from './jam/protocol-constants';
 
+export function formatGuestCount(guestCount: number): string {
+  return `${guestCount} ${guestCount === 1 ? 'guest' : 'guests'}`;
+}
+
 /** Says to a guest why a jam or an attempt to join it ended, and what to do next. */
 export function describeDisconnection({ reason, hostName }: Disconnection): {
   message: string;

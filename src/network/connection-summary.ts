@@ -1,5 +1,6 @@
 import type { Snapshot } from 'valtio/vanilla';
 import type { ConnectionMode } from '../settings/settings-schema';
+import { formatGuestCount } from './connection-messages';
 import type { JamGuestState } from './jam/guest-state';
 import type { JamHostState } from './jam/host-state';
 import type { MidiConnection } from './rtp-midi/midi-sender-types';
@@ -31,7 +32,8 @@ function summarizeGuest({ status, session }: Snapshot<JamGuestState>): Connectio
     return { activity: 'muted', health: 'impaired', description: `muted in ${hostName}` };
   }
   const { guestCount } = session;
-  return { activity: 'jam', health: 'connected', guestCount, description: `in ${hostName}` };
+  const description = `in ${hostName}, ${formatGuestCount(guestCount)}`;
+  return { activity: 'jam', health: 'connected', guestCount, description };
 }
 
 function summarizeHost({ status, guests }: Snapshot<JamHostState>): ConnectionSummary {
@@ -42,7 +44,7 @@ function summarizeHost({ status, guests }: Snapshot<JamHostState>): ConnectionSu
   if (guestCount === 0) {
     return { activity: 'advertising', health: 'pending', description: 'waiting for guests' };
   }
-  const description = `hosting ${guestCount} ${guestCount === 1 ? 'guest' : 'guests'}`;
+  const description = `hosting ${formatGuestCount(guestCount)}`;
   return { activity: 'jam', health: 'connected', guestCount, description };
 }
 

@@ -50,7 +50,7 @@ export function createConnectionServices(core: CoreServices): ConnectionServices
     guestState: guest.state,
     midiState: midiMode.state,
   });
-  startGuestNotifications(guest.state, notifier);
+  startGuestNotifications(guest, notifier);
   startMidiNotifications(midiMode.state, notifier);
   guest.subscribeToDisconnections(({ reason }) => {
     if (reason === 'hostLeft') controller.selectMode('off');

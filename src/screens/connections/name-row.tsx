@@ -18,7 +18,7 @@ export function NameRow({ name, dialogTitle, message, ...rowProps }: NameRowProp
   return (
     <PromptRow
       title={name}
-      accessibilityLabel={`${name}, ${rowProps.subtitle}. Rename`}
+      accessibilityHint="Changes the name"
       trailing={<Pencil aria-hidden size={18} color={colors.secondaryText} />}
       prompt={{ title: dialogTitle, message, fieldLabel: 'Name', submitLabel: 'Save' }}
       initialText={name}

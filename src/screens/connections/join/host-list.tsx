@@ -24,7 +24,7 @@ export function HostList(): ReactElement {
             leading={<IconBadge icon={RadioTower} tone="success" />}
             title={name}
             subtitle={addresses[0]?.address}
-            accessibilityLabel={`Join ${name}`}
+            accessibilityHint="Joins this jam"
             onPress={() => guest.joinHost(peerId)}
           />
         ))}

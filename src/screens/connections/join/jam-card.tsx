@@ -3,6 +3,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useSnapshot } from 'valtio';
+import { formatGuestCount } from '../../../network/connection-messages';
 import type { JamGuestStatus, JamSessionSummary } from '../../../network/jam/guest-state';
 import { useServices } from '../../services-context';
 import { StatusCard, type StatusCardProps } from '../status-card';
@@ -44,7 +45,7 @@ function describeSession(
     icon: Users,
     tone: 'success',
     latencyMs,
-    subtitle: `Joined · ${guestCount} ${guestCount === 1 ? 'guest' : 'guests'}`,
+    subtitle: `Joined · ${formatGuestCount(guestCount)}`,
     message: isFollowingHost
       ? `Your notes play on the host, who sets the key and tempo: ${musicSummary}.`
       : 'Your notes play on the host, in your own key and tempo.',

@@ -22,7 +22,7 @@ export function ComputerList({ sender }: { sender: MidiSender }): ReactElement {
             leading={<IconBadge icon={Laptop} tone="success" />}
             title={computer.name}
             subtitle={computer.addresses[0]}
-            accessibilityLabel={`Connect to ${computer.name}`}
+            accessibilityHint="Connects to this computer"
             onPress={() => sender.connectToComputer(computer)}
           />
         ))}
