@@ -9,6 +9,8 @@ export const APP_ADDRESS = '192.168.1.10';
 /** The one-way delay of each added device's link, in turn. */
 const LINK_DELAYS_MS = [6, 12, 48, 9, 18, 95, 4, 22];
 
+const REJOIN_DELAY_MS = 1000;
+
 const GUESTS = [
   { name: 'Blue Fox', longName: 'Maximiliana Wolfeschlegelstein', instrumentPreset: 24 },
   { name: 'Orange Owl', longName: 'WWWWWWWWWWWWWWWWWWWWWWWWWWWWWW', instrumentPreset: 33 },
@@ -63,7 +65,8 @@ export function createSimulatedNetwork(clock: Clock, hasLongNames: boolean): Sim
     });
     player.guest.joinAddress(hostAddress);
     player.guest.subscribeToDisconnections(({ reason }) => {
-      if (reason === 'hostLeft' || reason === 'unanswered') player.guest.joinAddress(hostAddress);
+      if (reason !== 'hostLeft' && reason !== 'unanswered') return;
+      clock.startTimeout(() => player.guest.joinAddress(hostAddress), REJOIN_DELAY_MS);
     });
     return player;
   }

@@ -21,9 +21,12 @@ function watchSelection<Value>(
 /** Reports what the host or the network does to a guest, who is usually on Play. */
 export function startGuestNotifications(guest: JamGuest, notifier: Notifier): void {
   const { state } = guest;
-  guest.subscribeToDisconnections((disconnection) =>
-    notifier.showNotification({ kind: 'info', ...describeDisconnection(disconnection) }),
-  );
+  guest.subscribeToDisconnections((disconnection) => {
+    const { message, detail } = describeDisconnection(disconnection);
+    // For every other reason the mode stays on, and its screen shows the detail.
+    const isModeEnding = disconnection.reason === 'hostLeft';
+    notifier.showNotification({ kind: 'info', message, ...(isModeEnding && { detail }) });
+  });
   watchSelection(
     state,
     () => state.status,
@@ -67,6 +70,9 @@ export function startMidiNotifications(state: MidiModeState, notifier: Notifier)
           message: `Lost touch with ${connection.peerName}`,
           detail: 'Check that it’s awake and on the same Wi-Fi.',
         });
+      } else if (connection?.status === 'refused' || connection?.status === 'unanswered') {
+        const message = `Couldn’t connect to ${connection.peerName}`;
+        notifier.showNotification({ kind: 'error', message });
       } else if (status === 'waiting' && previousStatus === 'connected') {
         notifier.showNotification({ kind: 'info', message: 'The computer is disconnected' });
       }

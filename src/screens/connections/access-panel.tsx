@@ -2,10 +2,6 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import type { AccessRequest } from '../../network/connection-controller';
-import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Section } from '../../ui/section';
-import { StatusView } from '../../ui/status-view';
 import { useServices } from '../services-context';
 import { MODE_LABELS } from './mode-labels';
 import { StatusCard } from './status-card';
@@ -43,27 +39,21 @@ export function AccessPanel({ request }: { request: AccessRequest }): ReactEleme
       );
     case 'denied':
       return (
-        <Section
-          title="Permission"
-          footer={`To connect, allow it in Settings, then choose ${MODE_LABELS[request.requestedMode].label} again.`}
-        >
-          <Card>
-            <StatusView
-              testID="permission-denied"
-              kind="empty"
-              icon={WifiOff}
-              title="Local network access is off."
-              message="Everything else still works."
-            >
-              <Button
-                testID="open-settings-button"
-                label="Open Settings"
-                variant="primary"
-                onPress={platform.network.openSystemSettings}
-              />
-            </StatusView>
-          </Card>
-        </Section>
+        <StatusCard
+          testID="permission-denied"
+          icon={WifiOff}
+          title="Local network access is off."
+          subtitle="Everything else still works."
+          message={`To connect, allow it in Settings, then choose ${MODE_LABELS[request.requestedMode].label} again.`}
+          actions={[
+            {
+              label: 'Open Settings',
+              variant: 'primary',
+              testID: 'open-settings-button',
+              onPress: platform.network.openSystemSettings,
+            },
+          ]}
+        />
       );
   }
 }

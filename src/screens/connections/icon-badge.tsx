@@ -9,6 +9,9 @@ export type BadgeTone = keyof typeof TONES;
 
 const TONES = {
   neutral: { backgroundColor: colors.raised, color: colors.text },
+  blue: { backgroundColor: getDegreePalette(5).vivid, color: colors.inverseText },
+  orange: { backgroundColor: getDegreePalette(2).vivid, color: colors.inverseText },
+  violet: { backgroundColor: getDegreePalette(6).vivid, color: colors.inverseText },
   success: { backgroundColor: getDegreePalette(4).middle, color: colors.success },
   warning: { backgroundColor: getDegreePalette(3).middle, color: colors.warning },
 };

@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonVariant } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { returnToPlay } from '../../ui/sheet-navigation';
 import { Text } from '../../ui/text';
 import { colors, spacing } from '../../ui/tokens';
 import { IconBadge, type BadgeTone } from './icon-badge';
@@ -15,6 +16,13 @@ interface StatusAction {
   testID: string;
 }
 
+export const PLAY_ACTION: StatusAction = {
+  label: 'Play',
+  variant: 'primary',
+  testID: 'start-playing-button',
+  onPress: returnToPlay,
+};
+
 export interface StatusCardProps {
   icon: LucideIcon | 'spinner';
   tone?: BadgeTone;
@@ -24,14 +32,12 @@ export interface StatusCardProps {
   /** What the state means for the user, or what to do next. */
   message?: string;
   actions?: readonly StatusAction[];
-  /** Shown between the message and the actions. */
-  children?: ReactNode;
   testID?: string;
 }
 
 /** The state of one connection, with what the user can do about it. */
 export function StatusCard(props: StatusCardProps): ReactElement {
-  const { icon, tone, title, subtitle, latencyMs, message, actions, children, testID } = props;
+  const { icon, tone, title, subtitle, latencyMs, message, actions, testID } = props;
   return (
     <Card testID={testID} isPadded style={styles.card}>
       <View style={styles.header}>
@@ -48,7 +54,6 @@ export function StatusCard(props: StatusCardProps): ReactElement {
         <LatencyLabel latencyMs={latencyMs ?? null} />
       </View>
       {message ? <Text color={colors.secondaryText}>{message}</Text> : null}
-      {children}
       {actions && (
         <View style={styles.actions}>
           {actions.map((action) => (

@@ -6,7 +6,7 @@ import { useSnapshot } from 'valtio';
 import { formatGuestCount } from '../../../network/connection-messages';
 import type { JamGuestStatus, JamSessionSummary } from '../../../network/jam/guest-state';
 import { useServices } from '../../services-context';
-import { StatusCard, type StatusCardProps } from '../status-card';
+import { PLAY_ACTION, StatusCard, type StatusCardProps } from '../status-card';
 import { useMusicSummary } from '../use-music-summary';
 
 function describeSession(
@@ -47,7 +47,7 @@ function describeSession(
     latencyMs,
     subtitle: `Joined · ${formatGuestCount(guestCount)}`,
     message: isFollowingHost
-      ? `Your notes play on the host, who sets the key and tempo: ${musicSummary}.`
+      ? `Your notes play on the host, and everyone is in ${musicSummary}.`
       : 'Your notes play on the host, in your own key and tempo.',
   };
 }
@@ -59,12 +59,16 @@ export function JamCard(): ReactElement | null {
   const musicSummary = useMusicSummary();
   if (!session) return null;
 
-  const label = status === 'joining' ? 'Cancel' : 'Leave jam';
+  const leaveAction = {
+    label: status === 'joining' ? 'Cancel' : 'Leave jam',
+    testID: 'leave-jam-button',
+    onPress: guest.startSearching,
+  };
   return (
     <StatusCard
       testID={`jam-${status}`}
       title={session.hostName}
-      actions={[{ label, testID: 'leave-jam-button', onPress: guest.startSearching }]}
+      actions={status === 'joined' ? [leaveAction, PLAY_ACTION] : [leaveAction]}
       {...describeSession(status, session, musicSummary)}
     />
   );

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Laptop from 'lucide-react-native/icons/laptop';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { MidiConnection, MidiSender } from '../../../network/rtp-midi/midi-sender-types';
-import type { StatusCardProps } from '../status-card';
+import { PLAY_ACTION, type StatusCardProps } from '../status-card';
 
 const PEER_FAILURES = {
   refused: {
@@ -65,8 +65,8 @@ export function describeMidiConnection(
         title: connection.peerName,
         subtitle: 'Connected',
         latencyMs: connection.latencyMs,
-        message: 'In your music program, choose the network session as the MIDI input, then play.',
-        actions: [{ ...disconnectAction, label: 'Disconnect' }],
+        message: 'In your music program, choose the network session as the MIDI input.',
+        actions: [{ ...disconnectAction, label: 'Disconnect' }, PLAY_ACTION],
       };
     case 'refused':
     case 'unanswered':
