@@ -11,7 +11,7 @@ import {
 } from './waveforms';
 
 const TONE_GAIN = 0.4;
-export const CLICK_GAIN = 1.6;
+export const CLICK_GAIN = 1.2;
 const ACCENT_PITCH_RATIO = 1.4;
 
 const GATE_ENVELOPE: Envelope = {

@@ -2,7 +2,7 @@ import { MAX_MIDI_VALUE } from '../midi/events';
 import type { AudioGraph, GraphNode, SourceNode } from './audio-graph';
 import { createOscillator, type Waveforms } from './waveforms';
 
-export const MASTER_GAIN = 0.45;
+export const MASTER_GAIN = 0.7;
 /** The soft clipper's input range, in multiples of full scale. */
 export const CLIPPER_RANGE = 8;
 const CLIPPER_LINEAR_LIMIT = 0.5;
