@@ -18,6 +18,9 @@ function createScreenProject(platformName) {
       // Jest loads CommonJS, and this package's React Native export is an ES module.
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      // Metro bundles this source. In the compiled copy, Babel misses some of the worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
   };
 }

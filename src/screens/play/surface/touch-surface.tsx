@@ -5,7 +5,7 @@ import { createPointerEventProps } from './pointer-event-props';
 import { createPointerTracker } from './pointer-tracker';
 import { SurfaceContext, type Surface } from './surface-context';
 import { createTouchEventProps } from './touch-event-props';
-import { useAccessibilitySetting } from './use-accessibility-setting';
+import { useAccessibilitySetting } from '../../../ui/use-accessibility-setting';
 
 interface TouchSurfaceProps extends Pick<Surface, 'coveredX' | 'enabledRects'> {
   children: ReactNode;
