@@ -4,7 +4,7 @@ import { createOscillator, type Waveforms } from './waveforms';
 
 export const MASTER_GAIN = 0.7;
 /** The soft clipper's input range, in multiples of full scale. */
-export const CLIPPER_RANGE = 8;
+const CLIPPER_RANGE = 8;
 const CLIPPER_LINEAR_LIMIT = 0.5;
 const CLIPPER_CEILING = 0.95;
 /** Odd, so that silence falls on a point. */

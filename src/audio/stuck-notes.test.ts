@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createFakeAudioPlatform } from '../../test/fakes/fake-audio-platform';
 import { createFakeClock } from '../../test/fakes/fake-clock';
 import { createNoteId } from '../midi/events';

@@ -1,5 +1,4 @@
 import { chromium } from '@playwright/test';
-import path from 'node:path';
 import { getBrowserLaunchOptions } from '../../../scripts/browser-launch-options';
 import { createNoteId } from '../../../src/midi/events';
 import type { GraphCommand } from '../../fakes/recording-audio-graph';
@@ -19,7 +18,7 @@ async function renderInChromium(commands: GraphCommand[]) {
   const browser = await chromium.launch(getBrowserLaunchOptions());
   try {
     const page = await browser.newPage();
-    await page.addScriptTag({ path: path.join(__dirname, 'replay/replay-in-browser.js') });
+    await page.addScriptTag({ path: require.resolve('./replay/replay-in-browser.js') });
     const serializedCommands = commands.map(({ frames, ...command }) => ({
       ...command,
       base64Frames: frames && Buffer.from(frames.buffer).toString('base64'),
