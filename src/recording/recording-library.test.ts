@@ -139,6 +139,16 @@ describe('a full disk', () => {
     ]);
   });
 
+  test('leaves nothing of a recording that is deleted during a retry', async () => {
+    const app = await recordOnFullDisk();
+    const { id } = app.getLatestRecording();
+    app.disk.isFull = false;
+
+    await Promise.all([app.library.retrySave(id), app.library.deleteRecording(id)]);
+
+    expect(app.getLatestRecording()).toBeUndefined();
+  });
+
   test('loses nothing when SQLite itself runs out of pages and later has room', async () => {
     const app = await createRecordingFixture();
     await app.database.executeScript('PRAGMA max_page_count = 1');

@@ -50,7 +50,7 @@ export function createRecordingLibrary(dependencies: LibraryDependencies): Recor
   });
   const unsavedTakes = new Map<string, Take>();
   const deletions = createEmitter<string>();
-  const savingIds = new Set<string>();
+  const pendingSaves = new Map<string, Promise<void>>();
 
   function removeFromLists(recordingId: string): void {
     unsavedTakes.delete(recordingId);
@@ -64,12 +64,7 @@ export function createRecordingLibrary(dependencies: LibraryDependencies): Recor
     state[list] = ref(summaries.sort((a, b) => b.createdAtEpochMs - a.createdAtEpochMs));
   }
 
-  async function saveTake(
-    take: Take,
-    describeSuccess = (name: string) => `Saved “${name}”.`,
-  ): Promise<void> {
-    if (savingIds.has(take.id)) return;
-    savingIds.add(take.id);
+  async function storeTake(take: Take, describeSuccess: (name: string) => string): Promise<void> {
     try {
       // The events go first: from then on, a recording survives the end of the process.
       await repository.appendEvents(take, take.events.at(-1)?.timeMs ?? 0);
@@ -85,9 +80,18 @@ export function createRecordingLibrary(dependencies: LibraryDependencies): Recor
         message: 'Couldn’t save the recording.',
         detail: 'Storage may be full. Try again or export it from Recordings.',
       });
-    } finally {
-      savingIds.delete(take.id);
     }
+  }
+
+  function saveTake(
+    take: Take,
+    describeSuccess = (name: string) => `Saved “${name}”.`,
+  ): Promise<void> {
+    const save =
+      pendingSaves.get(take.id) ??
+      storeTake(take, describeSuccess).finally(() => pendingSaves.delete(take.id));
+    pendingSaves.set(take.id, save);
+    return save;
   }
 
   return {
@@ -129,6 +133,7 @@ export function createRecordingLibrary(dependencies: LibraryDependencies): Recor
     },
     async deleteRecording(recordingId) {
       try {
+        await pendingSaves.get(recordingId);
         const hasStoredRows = unsavedTakes.get(recordingId)?.storedEventCount !== 0;
         if (hasStoredRows) await repository.deleteRecording(recordingId);
         removeFromLists(recordingId);

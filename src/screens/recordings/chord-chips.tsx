@@ -35,7 +35,8 @@ export function ChordChips(): ReactElement | null {
           <Touchable
             key={offset}
             testID={isCurrent ? 'current-chord' : undefined}
-            accessibilityLabel={`Go to chord ${formatNumeral(chord)}, ${chord.description}`}
+            accessibilityLabel={`${formatNumeral(chord)} ${chord.symbol}, ${chord.description}`}
+            accessibilityHint="Moves the playhead to this chord"
             onPress={() => player.seekTo(timeMs)}
             style={[styles.chip, { backgroundColor: isCurrent ? palette.vivid : palette.tint }]}
           >
