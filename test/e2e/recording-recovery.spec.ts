@@ -5,7 +5,7 @@ import { readFileSync } from 'node:fs';
 import { DESKTOP_URL } from '../../desktop/node/desktop-address';
 import { getBrowserLaunchOptions } from '../../scripts/browser-launch-options';
 import { DESKTOP_WINDOW, openPlay } from './play-page';
-import { playCells } from './recording-steps';
+import { EMPTY_LIST_TEXT, playCells } from './recording-steps';
 
 /** Opens the test's own browser profile, which keeps its database on disk between launches. */
 async function launchApp() {
@@ -57,9 +57,11 @@ test('a recording survives when the process is killed in the middle of it', asyn
 test('a recording made on a full disk is saved by another try once there is space', async () => {
   const { context, page } = await launchApp();
   const session = await context.newCDPSession(page);
-  await openPlay(page);
+  await page.goto('/recordings');
+  await page.getByText(EMPTY_LIST_TEXT).waitFor();
   await session.send('Storage.overrideQuotaForOrigin', { origin: DESKTOP_URL, quotaSize: 1 });
-  await page.reload();
+  // An open database keeps the space that it has reserved, so the app is loaded again.
+  await openPlay(page);
   await page.getByTestId('record-button').click();
   await playCells(page, [0, 1, 2]);
   await page.getByTestId('record-button').click();
