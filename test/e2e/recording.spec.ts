@@ -5,6 +5,7 @@ import { getAudibleNotes } from './audio-probe';
 import { findAxeViolations } from './find-axe-violations';
 import { LANDSCAPE_PHONE, openPlay } from './play-page';
 import { EMPTY_LIST_TEXT, recordSketch } from './recording-steps';
+import { createTouchscreen, getViewPoint } from './touchscreen';
 
 test.use({ viewport: LANDSCAPE_PHONE });
 
@@ -76,6 +77,24 @@ test('a swipe asks, plays nothing, and then deletes', async ({ page }) => {
   await page.getByRole('button', { name: 'Delete' }).click();
 
   await expect(page.getByText(EMPTY_LIST_TEXT)).toBeVisible();
+});
+
+test.describe('with a touchscreen', () => {
+  test.use({ hasTouch: true });
+
+  test('a finger on a row scrolls the list', async ({ page }) => {
+    await page.setViewportSize({ width: 667, height: 240 });
+    await recordSketch(page, [0]);
+    await page.getByTestId('keep-recent-button').click({ trial: true });
+    const point = await getViewPoint(page, 'recording-row', 0.5, 0.5);
+
+    const finger = await (await createTouchscreen(page)).pressFinger(point);
+    for (const distance of [20, 40, 60, 80])
+      await finger.moveTo({ ...point, y: point.y - distance });
+    await finger.lift();
+
+    await expect(page.getByTestId('recording-row')).toBeInViewport({ ratio: 1 });
+  });
 });
 
 test('an opened recording scrolls its controls into a short window', async ({ page }) => {

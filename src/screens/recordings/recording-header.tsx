@@ -21,8 +21,9 @@ interface RecordingHeaderProps {
   onOpenMenu: () => void;
 }
 
-/** In a narrower sheet, the date gets a line of its own. */
-const MIN_WIDTH_FOR_ONE_LINE = 390;
+/** The part of the sheet's width that its margins and the three buttons take. */
+const NON_TEXT_WIDTH = 190;
+const AVERAGE_CHARACTER_WIDTH = 6.1;
 
 export function RecordingHeader({
   recording,
@@ -34,10 +35,12 @@ export function RecordingHeader({
   const { exporter } = recordings;
   const isExporting = useSnapshot(exporter.state).recordingId === recording.id;
   const windowSize = useWindowDimensions();
-  const textScaledWidth = getSheetWidth(windowSize, { right: 0 }) / windowSize.fontScale;
-  const separator = textScaledWidth < MIN_WIDTH_FOR_ONE_LINE ? '\n' : ' · ';
   const { name, createdAtEpochMs, durationMs, noteCount } = recording;
   const date = formatRecordingDate(createdAtEpochMs, platform.clock.getEpochMs());
+  const size = `${formatLength(durationMs)} · ${formatNoteCount(noteCount)}`;
+  const textWidth = getSheetWidth(windowSize, { right: 0 }) - NON_TEXT_WIDTH;
+  const maxLineLength = textWidth / (AVERAGE_CHARACTER_WIDTH * windowSize.fontScale);
+  const singleLine = `${date} · ${size}`;
   const isPlaying = playerStatus === 'playing';
 
   return (
@@ -58,7 +61,7 @@ export function RecordingHeader({
           {name}
         </Text>
         <Text variant="caption" color={colors.secondaryText}>
-          {`${date}${separator}${formatLength(durationMs)} · ${formatNoteCount(noteCount)}`}
+          {singleLine.length <= maxLineLength ? singleLine : `${date}\n${size}`}
         </Text>
       </View>
       {isExporting ? (

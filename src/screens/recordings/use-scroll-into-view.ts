@@ -1,8 +1,8 @@
 import { useCallback, useRef, type RefObject } from 'react';
 import { useWindowDimensions, type FlatList, type ScrollViewProps, type View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../ui/tokens';
+import { useAccessibilitySetting } from '../../ui/use-accessibility-setting';
 
 interface ScrollIntoView {
   listRef: RefObject<FlatList | null>;
@@ -16,7 +16,7 @@ export function useScrollIntoView(): ScrollIntoView {
   const listRef = useRef<FlatList>(null);
   const scrollOffsetRef = useRef(0);
   const visibleBottom = useWindowDimensions().height - useSafeAreaInsets().bottom - spacing.medium;
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useAccessibilitySetting('reduceMotionChanged');
 
   const scrollIntoView = useCallback(
     (view: View | null) => {
