@@ -18,7 +18,7 @@ export function StoppedProcessBanner({
   return (
     <View style={styles.frame}>
       <View testID="stopped-process-message" role="alert" style={styles.banner}>
-        <Unplug aria-hidden size={22} color={colors.warning} />
+        <Unplug aria-hidden size={22} color={colors.warning} style={styles.icon} />
         <View style={styles.texts}>
           <Text variant="label">The app’s background process has stopped.</Text>
           <Text variant="caption">
@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
     boxShadow: `0 8px 28px ${colors.scrim}`,
   },
+  icon: { flexShrink: 0 },
   texts: { flexShrink: 1, gap: spacing.hairline },
 });

@@ -35,6 +35,11 @@ export function Numeral({ numeral, fontSize, color = colors.text }: NumeralProps
   );
 }
 
+/** Returns the text of a `Numeral`, for the name of its control. The suffix is a word of its own. */
+export function formatNumeralLabel({ numeral }: Pick<Chord, 'numeral'>): string {
+  return `${numeral.base} ${numeral.suffix}`.trim();
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   numeral: { fontFamily: fonts.numeral },

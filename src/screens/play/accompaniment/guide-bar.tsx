@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { getElement } from '../../../base/get-element';
 import type { Progression } from '../../../theory/progressions';
+import { formatNumeralLabel } from '../../../ui/numeral';
 import { colors, MIN_TOUCH_TARGET, spacing } from '../../../ui/tokens';
 import { openSheet } from '../../open-sheet';
 import { STEP_CHIP_WIDTH, StepChip } from '../../progressions/step-chip';
@@ -48,12 +49,13 @@ export function GuideBar({
     ? (nextStepIndex + stepChords.length - 1) % stepChords.length
     : nextStepIndex;
   const firstVisibleIndex = highlightedIndex - (highlightedIndex % chipCapacity);
+  const visibleChords = stepChords.slice(firstVisibleIndex, firstVisibleIndex + chipCapacity);
 
   return (
     <>
       <SurfaceButton
         testID="guide-steps"
-        accessibilityLabel={`${progression.name}. Next chord: ${getElement(stepChords, nextStepIndex).description}. Change progression`}
+        accessibilityLabel={`${visibleChords.map(formatNumeralLabel).join(', ')}: ${progression.name}. Next chord: ${getElement(stepChords, nextStepIndex).description}. Change progression`}
         rect={stepsRect}
         onPress={() => openSheet('/progressions')}
         style={styles.steps}

@@ -4,7 +4,8 @@ import Animated from 'react-native-reanimated';
 import { clampNumber } from '../../../base/clamp-number';
 import { DEFAULT_VELOCITY } from '../../../midi/events';
 import type { Chord } from '../../../theory/chords';
-import { Numeral } from '../../../ui/numeral';
+import { formatSpokenText } from '../../../theory/note-names';
+import { formatNumeralLabel, Numeral } from '../../../ui/numeral';
 import { colors, getDegreePalette, radii, spacing } from '../../../ui/tokens';
 import { useServices } from '../../services-context';
 import { useProxySelector } from '../../use-proxy-selector';
@@ -41,15 +42,29 @@ export const ChordPadView = memo(function ChordPadView({
   );
   const fadeStyle = useReleaseFade(isSounding);
   const { vivid } = getDegreePalette(degree);
+  const name = `${formatSpokenText(chord.description)}, chord ${degree}, ${formatNumeralLabel(chord)} ${chord.symbol}`;
   const tagText = (isNext && 'Next') || (isLatched && 'Held');
 
   return (
     <SurfaceControl
       testID={`chord-pad-${degree}`}
-      accessibilityLabel={`${chord.description}, chord ${degree}${tagText ? `, ${tagText.toLowerCase()}` : ''}`}
+      accessibilityLabel={tagText ? `${name}, ${tagText}` : name}
       rect={rect}
       layer={LAYERS.instrument}
       isOn={isSounding}
+      annotations={
+        <>
+          {' '}
+          {keyLabel !== undefined && <KeyCap label={keyLabel} style={styles.keyCap} />}
+          {tagText && (
+            <View style={styles.tag}>
+              <SurfaceText allowFontScaling={false} style={styles.tagText}>
+                {tagText}
+              </SurfaceText>
+            </View>
+          )}
+        </>
+      }
       onActivate={() =>
         chordPads.pressPad(createActivationInput(services), degree, DEFAULT_VELOCITY)
       }
@@ -76,14 +91,6 @@ export const ChordPadView = memo(function ChordPadView({
       >
         {chord.symbol}
       </SurfaceText>
-      {keyLabel !== undefined && <KeyCap label={keyLabel} style={styles.keyCap} />}
-      {tagText && (
-        <View style={styles.tag}>
-          <SurfaceText allowFontScaling={false} style={styles.tagText}>
-            {tagText}
-          </SurfaceText>
-        </View>
-      )}
     </SurfaceControl>
   );
 });

@@ -23,7 +23,6 @@ export function SurfaceButton({
   layer = LAYERS.button,
   keyLabel,
   style,
-  children,
   ...controlProps
 }: SurfaceButtonProps): ReactElement {
   const [isPressed, setPressed] = useState(false);
@@ -53,11 +52,9 @@ export function SurfaceButton({
       layer={layer}
       onActivate={onPress}
       style={[styles.button, style, isPressed && styles.pressed]}
+      annotations={keyLabel && <KeyCap label={keyLabel} style={styles.keyCap} />}
       {...controlProps}
-    >
-      {children}
-      {keyLabel !== undefined && <KeyCap label={keyLabel} style={styles.keyCap} />}
-    </SurfaceControl>
+    />
   );
 }
 

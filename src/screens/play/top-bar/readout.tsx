@@ -46,12 +46,21 @@ export function Readout({
   const hasRoomForDots =
     title.length * TITLE_CHARACTER_WIDTH + tones.length * (DOT_DIAMETER + 3) + spacing.large <=
     rect.width;
+  const dots = (hasRoomForDots ? tones : []).map((tone) => ({
+    ...tone,
+    label: getNoteLabel(tone, tonality, noteLabels),
+  }));
   const Chevron = isTheoryPanelOpen ? ChevronUp : ChevronDown;
 
   return (
     <SurfaceButton
       testID="readout"
-      accessibilityLabel={`Theory: ${title}, ${detail}`}
+      accessibilityLabel={[
+        'Theory',
+        ...(isSilent ? [] : [title]),
+        ...dots.map((dot) => dot.label),
+        detail,
+      ].join(', ')}
       aria-expanded={isTheoryPanelOpen}
       rect={rect}
       onPress={onPress}
@@ -66,16 +75,15 @@ export function Readout({
           {isSilent ? 'Theory' : title}
         </SurfaceText>
         {isSilent && <Chevron aria-hidden size={15} color={colors.secondaryText} />}
-        {hasRoomForDots &&
-          tones.map((tone) => (
-            <NoteDot
-              key={tone.note}
-              label={getNoteLabel(tone, tonality, noteLabels)}
-              diameter={DOT_DIAMETER}
-              color={colors.inverseText}
-              backgroundColor={getDegreePalette(tone.degree).vivid}
-            />
-          ))}
+        {dots.map((dot) => (
+          <NoteDot
+            key={dot.note}
+            label={dot.label}
+            diameter={DOT_DIAMETER}
+            color={colors.inverseText}
+            backgroundColor={getDegreePalette(dot.degree).vivid}
+          />
+        ))}
       </View>
       <SurfaceText
         variant="caption"

@@ -15,11 +15,12 @@ const RECORDING_LABEL_COLOR = '#ffffff';
 export function RecordButton({ rect }: { rect: Rect }): ReactElement {
   const { recorder } = useServices().recordings;
   const { isRecording, elapsedSeconds } = useSnapshot(recorder.state);
+  const label = isRecording ? formatDuration(elapsedSeconds) : 'Rec';
   const getKeyLabel = useKeyLabels();
   return (
     <SurfaceButton
       testID="record-button"
-      accessibilityLabel={isRecording ? 'Stop recording' : 'Record'}
+      accessibilityLabel={`${label}, ${isRecording ? 'stop' : 'start'} recording`}
       isOn={isRecording}
       rect={rect}
       keyLabel={getKeyLabel('Space')}
@@ -28,7 +29,7 @@ export function RecordButton({ rect }: { rect: Rect }): ReactElement {
     >
       <View style={[styles.symbol, isRecording && styles.stopSymbol]} />
       <SurfaceText color={isRecording ? RECORDING_LABEL_COLOR : colors.text} style={styles.label}>
-        {isRecording ? formatDuration(elapsedSeconds) : 'Rec'}
+        {label}
       </SurfaceText>
     </SurfaceButton>
   );

@@ -15,7 +15,8 @@ const MIN_FULL_NAME_WIDTH = 190;
 
 export function SetupButton({ rect }: { rect: Rect }): ReactElement {
   const { key, scale, instrumentPreset } = useSnapshot(useServices().settings.state);
-  const tonalityName = formatTonality({ key, scale });
+  const fullName = formatTonality({ key, scale });
+  const tonalityName = rect.width >= MIN_FULL_NAME_WIDTH ? fullName : abbreviateTonality(fullName);
   const programName = getProgramName(instrumentPreset);
   const hasLabel = rect.width > MIN_TOUCH_TARGET;
   return (
@@ -33,13 +34,7 @@ export function SetupButton({ rect }: { rect: Rect }): ReactElement {
         style={styles.icon}
       />
       {hasLabel && (
-        <CaptionedValue
-          value={
-            rect.width >= MIN_FULL_NAME_WIDTH ? tonalityName : abbreviateTonality(tonalityName)
-          }
-          caption={programName}
-          alignment="flex-start"
-        />
+        <CaptionedValue value={tonalityName} caption={programName} alignment="flex-start" />
       )}
     </SurfaceButton>
   );

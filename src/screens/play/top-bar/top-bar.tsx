@@ -44,7 +44,7 @@ export const TopBar = memo(function TopBar({
       <BarButton
         testID="arp-button"
         label="Arp"
-        accessibilityLabel="Arpeggiator"
+        accessibilityLabel="Arp, arpeggiator"
         isOn={arpOn}
         rect={topBar.arpeggiator}
         keyLabel={getKeyLabel('KeyP')}
