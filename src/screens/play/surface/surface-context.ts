@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useEffectEvent } from 'react';
+import { createContext, useContext, useEffect, useLayoutEffect, useRef } from 'react';
 import { containsPoint, getCenter, type Rect } from '../layout/rect';
 import { LAYERS, type HitRegion, type PointerTracker } from './pointer-tracker';
 
@@ -34,15 +34,19 @@ export function useIsReachable(rect: Rect, layer: number): boolean {
 export function useHitRegion({ rect, layer, startGesture }: HitRegion): void {
   const { tracker } = useSurface();
   const isReachable = useIsReachable(rect, layer);
-  const startLatestGesture = useEffectEvent(startGesture);
+  // In React 19.2, `useEffectEvent` keeps its first callback inside a `memo` component.
+  const startGestureRef = useRef(startGesture);
   const { x, y, width, height } = rect;
 
+  useLayoutEffect(() => {
+    startGestureRef.current = startGesture;
+  });
   useEffect(() => {
     if (!isReachable) return;
     return tracker.addRegion({
       rect: { x, y, width, height },
       layer,
-      startGesture: (start) => startLatestGesture(start),
+      startGesture: (start) => startGestureRef.current(start),
     });
   }, [tracker, isReachable, x, y, width, height, layer]);
 }
