@@ -1,12 +1,16 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSnapshot } from 'valtio';
+import type { Chord } from '../../theory/chords';
 import { useServices } from '../services-context';
 import { TheoryPanel } from '../theory/theory-panel';
-import { useProxySelector } from '../use-proxy-selector';
 import { getRectStyle, type Rect } from './layout/rect';
+import { useDeferredSelector } from './use-deferred-selector';
 import { useDisplayedChord } from './use-displayed-chord';
 import { useHeldCells } from './use-held-cells';
+
+const selectRecentChords = (state: { recentChords: readonly Chord[] }): readonly Chord[] =>
+  state.recentChords;
 
 export const LiveTheoryPanel = memo(function LiveTheoryPanel({
   rect,
@@ -17,12 +21,9 @@ export const LiveTheoryPanel = memo(function LiveTheoryPanel({
   const { key, scale, noteLabels } = useSnapshot(settings.state);
   const chord = useDisplayedChord();
   const stripCells = useHeldCells();
-  const recentChords = useProxySelector(
-    instrument.soundingChord.state,
-    (state) => state.recentChords,
-  );
+  const recentChords = useDeferredSelector(instrument.soundingChord.state, selectRecentChords);
   return (
-    <View style={getRectStyle(rect)}>
+    <View testID="live-theory-panel" style={getRectStyle(rect)}>
       <TheoryPanel
         width={rect.width}
         height={rect.height}

@@ -4,12 +4,16 @@ import { useSurface } from './surface/surface-context';
 
 const FADE_DURATION_MS = 180;
 
+export function useFadeDurationMs(): number {
+  return useSurface().isMotionReduced ? 0 : FADE_DURATION_MS;
+}
+
 /** Returns the style of a highlight that appears at once and fades out, for an `Animated.View`. */
 export function useReleaseFade(isLit: boolean): ViewStyle & CSSTransitionProperties {
-  const { isMotionReduced } = useSurface();
+  const fadeDurationMs = useFadeDurationMs();
   return {
     opacity: isLit ? 1 : 0,
     transitionProperty: 'opacity',
-    transitionDuration: isLit || isMotionReduced ? 0 : FADE_DURATION_MS,
+    transitionDuration: isLit ? 0 : fadeDurationMs,
   };
 }

@@ -1,35 +1,55 @@
-import { memo, useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { subscribe } from 'valtio/vanilla';
 import { colors, type DegreePalette } from '../../../ui/tokens';
 import { useServices } from '../../services-context';
-import { useReleaseFade } from '../use-release-fade';
+import { useFadeDurationMs } from '../use-release-fade';
 import { getModulationOffsetY } from './strip-geometry';
 
 interface HeldHighlightProps {
   cellIndex: number;
-  isHeld: boolean;
   height: number;
   /** The fill always covers this much of the bottom, where the labels are. */
   labelsHeight: number;
   radius: number;
   palette: DegreePalette;
+  /** Drawn over the fill. A cell that was never held does without their views. */
+  children: ReactNode;
 }
 
-/** Fills a held cell up to the finger. The level is a shared value, so moving it renders nothing. */
-export const HeldHighlight = memo(function HeldHighlight({
+/**
+ * Covers a held cell, and fills it up to the finger. It stays mounted and follows shared values,
+ * so modulation never renders it, and neither does a note after the cell's first.
+ */
+export function HeldHighlight({
   cellIndex,
-  isHeld,
   height,
   labelsHeight,
   radius,
   palette,
+  children,
 }: HeldHighlightProps): ReactElement {
   const { strip } = useServices().instrument;
+  const fadeDurationMs = useFadeDurationMs();
+  const [hasBeenHeld, setHasBeenHeld] = useState(false);
+  const isHeld = useSharedValue(false);
   const levelOffsetY = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: isHeld.get() ? 1 : withTiming(0, { duration: fadeDurationMs }),
+  }));
   const levelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: levelOffsetY.get() }] }));
-  const fadeStyle = useReleaseFade(isHeld);
 
+  useEffect(() => {
+    let wasHeld = strip.state.heldCellIndices.includes(cellIndex);
+    isHeld.set(wasHeld);
+    return subscribe(strip.state, () => {
+      if (strip.state.heldCellIndices.includes(cellIndex) === wasHeld) return;
+      wasHeld = !wasHeld;
+      isHeld.set(wasHeld);
+      if (!hasBeenHeld) setHasBeenHeld(true);
+    });
+  }, [strip, cellIndex, isHeld, hasBeenHeld]);
   useEffect(
     () =>
       strip.subscribeToPositions((position) => {
@@ -43,22 +63,33 @@ export const HeldHighlight = memo(function HeldHighlight({
 
   return (
     <Animated.View
+      aria-hidden
       style={[
         StyleSheet.absoluteFill,
+        styles.highlight,
         { borderRadius: radius, boxShadow: `0 0 18px ${palette.vivid}99` },
         fadeStyle,
       ]}
     >
-      <View style={[styles.clip, { borderRadius: radius, backgroundColor: palette.middle }]}>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.clip,
+          { borderRadius: radius, backgroundColor: palette.middle },
+        ]}
+      >
         <Animated.View
           style={[styles.level, { height, backgroundColor: palette.vivid }, levelStyle]}
         />
       </View>
+      {hasBeenHeld && children}
     </Animated.View>
   );
-});
+}
 
+// `willChange` gives a view its own layer in a browser, as every view has on a phone.
 const styles = StyleSheet.create({
-  clip: { flex: 1, overflow: 'hidden' },
-  level: { borderTopWidth: 3, borderColor: colors.text },
+  highlight: { alignItems: 'center', pointerEvents: 'none', willChange: 'opacity' },
+  clip: { overflow: 'hidden' },
+  level: { borderTopWidth: 3, borderColor: colors.text, willChange: 'transform' },
 });

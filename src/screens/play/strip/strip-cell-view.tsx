@@ -1,21 +1,22 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { clampNumber } from '../../../base/clamp-number';
+import type { StripState } from '../../../instrument/strip';
 import { DEFAULT_VELOCITY } from '../../../midi/events';
 import { formatNoteName } from '../../../theory/note-names';
 import type { StripCell } from '../../../theory/strip-cells';
-import { colors, getDegreePalette, radii, spacing } from '../../../ui/tokens';
+import { colors, getDegreePalette, radii } from '../../../ui/tokens';
 import { useServices } from '../../services-context';
-import { useProxySelector } from '../../use-proxy-selector';
 import { createActivationInput } from '../instrument-input';
 import { KeyCap } from '../key-cap';
 import type { Point, Rect } from '../layout/rect';
 import { LAYERS } from '../surface/pointer-tracker';
-import { SurfaceControl } from '../surface/surface-control';
-import { SurfaceText } from '../surface/surface-text';
+import { SurfaceControl, type SurfaceControlProps } from '../surface/surface-control';
+import { useDeferredSelector } from '../use-deferred-selector';
 import { useReleaseFade } from '../use-release-fade';
 import { CellBadge } from './cell-badge';
+import { CellLabels } from './cell-labels';
 import type { CellMark } from './chord-marks';
 import { HeldHighlight } from './held-highlight';
 import { VerticalGradient } from './vertical-gradient';
@@ -48,29 +49,36 @@ export const StripCellView = memo(function StripCellView(props: StripCellViewPro
   } = props;
   const services = useServices();
   const { strip } = services.instrument;
-  const isHeld = useProxySelector(strip.state, (state) =>
-    state.heldCellIndices.includes(cellIndex),
-  );
   const chordFadeStyle = useReleaseFade(chordRole !== null);
 
   const { width, height } = rect;
   const palette = getDegreePalette(cell.degree, cell.isBlueNote);
   const isTonic = cell.semitones === 0;
-  const isLit = isHeld || chordRole !== null;
   const isTall = height >= MIN_TALL_CELL_HEIGHT;
   const radius = Math.min(radii.medium, width * 0.36);
-  const fontSize = getLabelFontSize(label, width);
-  const restingLabelColor = isTonic ? colors.text : palette.vivid;
-  const labelColor = isLit ? colors.inverseText : restingLabelColor;
+  const labels = {
+    label,
+    secondaryLabel: isTall ? secondaryLabel : '',
+    fontSize: getLabelFontSize(label, width),
+    isBlueNote: cell.isBlueNote,
+  };
+  const badgeProps = {
+    chordRole,
+    isChordPitchClass,
+    isCellTall: isTall,
+    cellWidth: width,
+    ringColor: palette.vivid,
+  };
 
   return (
-    <SurfaceControl
+    <CellControl
+      cellIndex={cellIndex}
       testID={`strip-cell-${cellIndex}`}
       accessibilityLabel={`${formatNoteName(cell.name)}, ${cell.isBlueNote ? 'blue note' : `degree ${cell.degree}`}`}
       rect={rect}
       origin={origin}
       layer={LAYERS.instrument}
-      isOn={isLit}
+      isOn={chordRole !== null}
       onActivate={() =>
         strip.pressCell(
           createActivationInput(services),
@@ -96,50 +104,46 @@ export const StripCellView = memo(function StripCellView(props: StripCellViewPro
           bottomColor={palette.vivid}
         />
       </Animated.View>
+      <CellBadge heldLabel="" {...badgeProps} />
+      {chordRole === null ? (
+        <CellLabels
+          {...labels}
+          color={isTonic ? colors.text : palette.vivid}
+          barColor={palette.vivid}
+        />
+      ) : (
+        <CellLabels {...labels} />
+      )}
       <HeldHighlight
         cellIndex={cellIndex}
-        isHeld={isHeld}
         height={height}
-        labelsHeight={Math.min(height, fontSize * 2.2 + 26)}
+        labelsHeight={Math.min(height, labels.fontSize * 2.2 + 26)}
         radius={radius}
         palette={palette}
-      />
-
-      <CellBadge
-        heldLabel={isHeld ? label : ''}
-        chordRole={chordRole}
-        isChordPitchClass={isChordPitchClass}
-        isCellTall={isTall}
-        cellWidth={width}
-        ringColor={palette.vivid}
-      />
+      >
+        <CellBadge heldLabel={label} {...badgeProps} />
+        <CellLabels {...labels} />
+      </HeldHighlight>
       {keyLabel !== undefined && isTall && (
         <KeyCap label={keyLabel} style={[styles.keyCap, { top: height * 0.42 }]} />
       )}
-      {label !== '' && (
-        <SurfaceText color={labelColor} style={{ fontSize }}>
-          {label}
-        </SurfaceText>
-      )}
-      {secondaryLabel !== '' && isTall && (
-        <SurfaceText
-          variant="caption"
-          color={labelColor}
-          style={{ fontSize: Math.min(12, fontSize) }}
-        >
-          {secondaryLabel}
-        </SurfaceText>
-      )}
-      <View
-        style={[
-          styles.bar,
-          { backgroundColor: isLit ? colors.inverseText : palette.vivid },
-          cell.isBlueNote && styles.blueNoteDot,
-        ]}
-      />
-    </SurfaceControl>
+    </CellControl>
   );
 });
+
+/** The only part of a cell that renders for a note: screen readers are told that it sounds. */
+function CellControl({
+  cellIndex,
+  isOn,
+  ...controlProps
+}: SurfaceControlProps & { cellIndex: number }): ReactElement {
+  const selectIsHeld = useCallback(
+    (state: StripState) => state.heldCellIndices.includes(cellIndex),
+    [cellIndex],
+  );
+  const isHeld = useDeferredSelector(useServices().instrument.strip.state, selectIsHeld);
+  return <SurfaceControl isOn={isOn || isHeld} {...controlProps} />;
+}
 
 function getLabelFontSize(label: string, cellWidth: number): number {
   const widthRatio = label.length > 2 ? 0.5 : 0.62;
@@ -147,8 +151,6 @@ function getLabelFontSize(label: string, cellWidth: number): number {
 }
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', justifyContent: 'flex-end', paddingBottom: spacing.small },
+  cell: { alignItems: 'center' },
   keyCap: { position: 'absolute' },
-  bar: { width: '56%', height: 3, marginTop: 4, borderRadius: 2 },
-  blueNoteDot: { width: 6, height: 6, marginTop: 1, borderRadius: 3 },
 });
