@@ -9,7 +9,9 @@ export default defineConfig({
   testMatch: '**/*.spec.ts',
   // Tests share the desktop server's UDP ports, and audio needs a free core.
   workers: 1,
-  timeout: 60_000,
+  timeout: 90_000,
+  // A launch compiles SQLite and the bundle, which takes seconds on a busy machine.
+  expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {

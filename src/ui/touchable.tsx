@@ -48,6 +48,10 @@ export function Touchable({
         pressed && styles.pressed,
         isDisabled && (isChecked ? styles.disabledChecked : styles.disabled),
       ]}
+      onPointerUp={({ nativeEvent }) => {
+        // A browser sends no click for a tap made while another finger holds a note.
+        if (nativeEvent.isPrimary === false && !isDisabled) pressableProps.onPress();
+      }}
       {...(needsSpaceKey && createKeyDownProps({ ' ': pressableProps.onPress }))}
       {...pressableProps}
     />

@@ -7,6 +7,7 @@ import {
   openMidiMonitor,
   openPlay,
 } from './play-page';
+import { relaunchApp } from './relaunch-app';
 import { createTouchscreen, getViewPoint } from './touchscreen';
 
 const SILENCE_PEAK = 0.001;
@@ -183,7 +184,7 @@ test('a chosen chord quality is there after a relaunch', async ({ page }) => {
   await page.getByTestId('quality-option-dominant7').tap();
   await expect(page.getByTestId('chord-pad-5')).toContainText('G7');
 
-  await page.reload();
+  await relaunchApp(page);
 
   await expect(page.getByTestId('chord-pad-5')).toContainText('G7');
 });

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { findAxeViolations } from './find-axe-violations';
+import { relaunchApp } from './relaunch-app';
 
 test.use({ viewport: { width: 1180, height: 820 } });
 
@@ -9,14 +10,11 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('a choice is still there after a relaunch', async ({ page }) => {
-  // The write is asynchronous and shows nowhere, so a reload can overtake it.
-  await expect(async () => {
-    await page.getByTestId('scale-option-dorian').click();
-    await page.waitForTimeout(300);
-    await page.reload();
-    await page.getByTestId('setup-screen').waitFor();
-    await expect(page.getByTestId('scale-option-dorian')).toBeChecked({ timeout: 1000 });
-  }).toPass();
+  await page.getByTestId('scale-option-dorian').click();
+
+  await relaunchApp(page);
+
+  await expect(page.getByTestId('scale-option-dorian')).toBeChecked();
 });
 
 test('Space picks the focused option', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { DESKTOP_WINDOW, openPlay } from './play-page';
+import { relaunchApp } from './relaunch-app';
 
 test.use({ viewport: DESKTOP_WINDOW });
 
@@ -11,7 +12,7 @@ test('acceptance check 1: the tour appears on a fresh install, and not after Ski
 
   await page.getByTestId('tour-skip').click();
   await expect(page.getByTestId('tour')).toBeHidden();
-  await page.reload();
+  await relaunchApp(page);
 
   await expect(page.getByTestId('strip')).toBeVisible();
   await expect(page.getByTestId('tour')).toBeHidden();
