@@ -14,9 +14,32 @@ interface CellLabelsProps {
   barColor?: string;
 }
 
-/** The bottom of a cell: its labels, over a bar or the blue note's dot. */
-export const CellLabels = memo(function CellLabels({
+const BAR_ROW_HEIGHT = 7;
+const LINE_HEIGHT_RATIO = 1.2;
+
+function getSecondaryFontSize(fontSize: number): number {
+  return Math.min(12, fontSize);
+}
+
+/** Stands above `CellFooter`. They are apart because only this is part of the cell's name. */
+export const CellLabel = memo(function CellLabel({
   label,
+  secondaryLabel,
+  fontSize,
+  color = colors.inverseText,
+}: CellLabelsProps): ReactElement | null {
+  if (label === '') return null;
+  const secondaryHeight = secondaryLabel ? getSecondaryFontSize(fontSize) * LINE_HEIGHT_RATIO : 0;
+  const bottom = spacing.small + BAR_ROW_HEIGHT + secondaryHeight;
+  return (
+    <SurfaceText color={color} style={[styles.label, { fontSize, bottom }]}>
+      {label}
+    </SurfaceText>
+  );
+});
+
+/** The secondary label, over a bar or the blue note's dot. */
+export const CellFooter = memo(function CellFooter({
   secondaryLabel,
   fontSize,
   isBlueNote,
@@ -24,14 +47,13 @@ export const CellLabels = memo(function CellLabels({
   barColor = color,
 }: CellLabelsProps): ReactElement {
   return (
-    <View style={styles.labels}>
-      {label !== '' && (
-        <SurfaceText color={color} style={{ fontSize }}>
-          {label}
-        </SurfaceText>
-      )}
+    <View style={styles.footer}>
       {secondaryLabel !== '' && (
-        <SurfaceText variant="caption" color={color} style={{ fontSize: Math.min(12, fontSize) }}>
+        <SurfaceText
+          variant="caption"
+          color={color}
+          style={{ fontSize: getSecondaryFontSize(fontSize) }}
+        >
           {secondaryLabel}
         </SurfaceText>
       )}
@@ -41,7 +63,8 @@ export const CellLabels = memo(function CellLabels({
 });
 
 const styles = StyleSheet.create({
-  labels: { position: 'absolute', left: 0, right: 0, bottom: spacing.small, alignItems: 'center' },
-  bar: { width: '56%', height: 3, marginTop: 4, borderRadius: 2 },
-  blueNoteDot: { width: 6, height: 6, marginTop: 1, borderRadius: 3 },
+  label: { position: 'absolute', left: 0, right: 0, textAlign: 'center' },
+  footer: { position: 'absolute', left: 0, right: 0, bottom: spacing.small, alignItems: 'center' },
+  bar: { width: '56%', height: 3, marginTop: BAR_ROW_HEIGHT - 3, borderRadius: 2 },
+  blueNoteDot: { width: 6, height: 6, marginTop: BAR_ROW_HEIGHT - 6, borderRadius: 3 },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { subscribe } from 'valtio/vanilla';
@@ -14,13 +14,13 @@ interface HeldHighlightProps {
   labelsHeight: number;
   radius: number;
   palette: DegreePalette;
-  /** Drawn over the fill. A cell that was never held does without their views. */
+  /** Drawn over the fill. */
   children: ReactNode;
 }
 
 /**
  * Covers a held cell, and fills it up to the finger. It stays mounted and follows shared values,
- * so modulation never renders it, and neither does a note after the cell's first.
+ * so neither a note nor modulation renders it.
  */
 export function HeldHighlight({
   cellIndex,
@@ -32,7 +32,6 @@ export function HeldHighlight({
 }: HeldHighlightProps): ReactElement {
   const { strip } = useServices().instrument;
   const fadeDurationMs = useFadeDurationMs();
-  const [hasBeenHeld, setHasBeenHeld] = useState(false);
   const isHeld = useSharedValue(false);
   const levelOffsetY = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({
@@ -47,9 +46,8 @@ export function HeldHighlight({
       if (strip.state.heldCellIndices.includes(cellIndex) === wasHeld) return;
       wasHeld = !wasHeld;
       isHeld.set(wasHeld);
-      if (!hasBeenHeld) setHasBeenHeld(true);
     });
-  }, [strip, cellIndex, isHeld, hasBeenHeld]);
+  }, [strip, cellIndex, isHeld]);
   useEffect(
     () =>
       strip.subscribeToPositions((position) => {
@@ -63,7 +61,6 @@ export function HeldHighlight({
 
   return (
     <Animated.View
-      aria-hidden
       style={[
         StyleSheet.absoluteFill,
         styles.highlight,
@@ -82,14 +79,14 @@ export function HeldHighlight({
           style={[styles.level, { height, backgroundColor: palette.vivid }, levelStyle]}
         />
       </View>
-      {hasBeenHeld && children}
+      {children}
     </Animated.View>
   );
 }
 
 // `willChange` gives a view its own layer in a browser, as every view has on a phone.
 const styles = StyleSheet.create({
-  highlight: { alignItems: 'center', pointerEvents: 'none', willChange: 'opacity' },
+  highlight: { alignItems: 'center', willChange: 'opacity' },
   clip: { overflow: 'hidden' },
   level: { borderTopWidth: 3, borderColor: colors.text, willChange: 'transform' },
 });

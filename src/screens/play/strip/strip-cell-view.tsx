@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 import { clampNumber } from '../../../base/clamp-number';
 import type { StripState } from '../../../instrument/strip';
 import { DEFAULT_VELOCITY } from '../../../midi/events';
-import { formatNoteName } from '../../../theory/note-names';
+import { formatNoteName, formatSpokenText } from '../../../theory/note-names';
 import type { StripCell } from '../../../theory/strip-cells';
 import { colors, getDegreePalette, radii } from '../../../ui/tokens';
 import { useServices } from '../../services-context';
@@ -16,7 +16,7 @@ import { SurfaceControl, type SurfaceControlProps } from '../surface/surface-con
 import { useDeferredSelector } from '../use-deferred-selector';
 import { useReleaseFade } from '../use-release-fade';
 import { CellBadge } from './cell-badge';
-import { CellLabels } from './cell-labels';
+import { CellFooter, CellLabel } from './cell-labels';
 import type { CellMark } from './chord-marks';
 import { HeldHighlight } from './held-highlight';
 import { VerticalGradient } from './vertical-gradient';
@@ -62,6 +62,8 @@ export const StripCellView = memo(function StripCellView(props: StripCellViewPro
     fontSize: getLabelFontSize(label, width),
     isBlueNote: cell.isBlueNote,
   };
+  const restingColors = { color: isTonic ? colors.text : palette.vivid, barColor: palette.vivid };
+  const labelColors = chordRole === null ? restingColors : {};
   const badgeProps = {
     chordRole,
     isChordPitchClass,
@@ -69,12 +71,32 @@ export const StripCellView = memo(function StripCellView(props: StripCellViewPro
     cellWidth: width,
     ringColor: palette.vivid,
   };
+  const annotations = (
+    <>
+      <CellBadge heldLabel="" {...badgeProps} />
+      <CellFooter {...labels} {...labelColors} />
+      <HeldHighlight
+        cellIndex={cellIndex}
+        height={height}
+        labelsHeight={Math.min(height, labels.fontSize * 2.2 + 26)}
+        radius={radius}
+        palette={palette}
+      >
+        <CellBadge heldLabel={label} {...badgeProps} />
+        <CellLabel {...labels} />
+        <CellFooter {...labels} />
+      </HeldHighlight>
+      {keyLabel !== undefined && isTall && (
+        <KeyCap label={keyLabel} style={[styles.keyCap, { top: height * 0.42 }]} />
+      )}
+    </>
+  );
 
   return (
     <CellControl
       cellIndex={cellIndex}
       testID={`strip-cell-${cellIndex}`}
-      accessibilityLabel={`${formatNoteName(cell.name)}, ${cell.isBlueNote ? 'blue note' : `degree ${cell.degree}`}`}
+      accessibilityLabel={getCellName(cell, label)}
       rect={rect}
       origin={origin}
       layer={LAYERS.instrument}
@@ -86,7 +108,8 @@ export const StripCellView = memo(function StripCellView(props: StripCellViewPro
           DEFAULT_VELOCITY,
         )
       }
-      style={[styles.cell, { borderRadius: radius }]}
+      style={{ borderRadius: radius }}
+      annotations={annotations}
     >
       <VerticalGradient
         width={width}
@@ -104,29 +127,7 @@ export const StripCellView = memo(function StripCellView(props: StripCellViewPro
           bottomColor={palette.vivid}
         />
       </Animated.View>
-      <CellBadge heldLabel="" {...badgeProps} />
-      {chordRole === null ? (
-        <CellLabels
-          {...labels}
-          color={isTonic ? colors.text : palette.vivid}
-          barColor={palette.vivid}
-        />
-      ) : (
-        <CellLabels {...labels} />
-      )}
-      <HeldHighlight
-        cellIndex={cellIndex}
-        height={height}
-        labelsHeight={Math.min(height, labels.fontSize * 2.2 + 26)}
-        radius={radius}
-        palette={palette}
-      >
-        <CellBadge heldLabel={label} {...badgeProps} />
-        <CellLabels {...labels} />
-      </HeldHighlight>
-      {keyLabel !== undefined && isTall && (
-        <KeyCap label={keyLabel} style={[styles.keyCap, { top: height * 0.42 }]} />
-      )}
+      <CellLabel {...labels} {...labelColors} />
     </CellControl>
   );
 });
@@ -145,12 +146,23 @@ function CellControl({
   return <SurfaceControl isOn={isOn || isHeld} {...controlProps} />;
 }
 
+/** "E flat, degree 3", and the syllable too where `label` is one. */
+function getCellName({ name, degree, isBlueNote }: StripCell, label: string): string {
+  const isSyllable = /^[a-z]+$/.test(label);
+  const parts = [
+    formatSpokenText(formatNoteName(name)),
+    ...(isBlueNote ? ['blue note'] : []),
+    `degree ${degree}`,
+    ...(isSyllable ? [label] : []),
+  ];
+  return parts.join(', ');
+}
+
 function getLabelFontSize(label: string, cellWidth: number): number {
   const widthRatio = label.length > 2 ? 0.5 : 0.62;
   return clampNumber(Math.floor(cellWidth * widthRatio), 9, cellWidth > 60 ? 22 : 18);
 }
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center' },
   keyCap: { position: 'absolute' },
 });
