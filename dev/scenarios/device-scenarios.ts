@@ -1,5 +1,5 @@
 import type { Database } from '../../src/storage/database';
-import { saveSampleRecordings } from './sample-recordings';
+import { createSampleTake, saveSampleRecordings } from './sample-recordings';
 import { waitUntil, type Scenario } from './scenario';
 
 const LONG_RECORDING_NAMES = [
@@ -30,7 +30,7 @@ function createDiskFullScenario(): Scenario {
     async runSteps({ services }) {
       await saveSampleRecordings(services, 2);
       isDiskFull = true;
-      await saveSampleRecordings(services, 1);
+      await services.recordings.library.saveTake(createSampleTake(services, 0));
     },
   };
 }

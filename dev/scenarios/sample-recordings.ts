@@ -1,6 +1,8 @@
 import { getElement } from '../../src/base/get-element';
-import type { RecordedEvent } from '../../src/recording/recording';
+import type { RecordedEvent, Take } from '../../src/recording/recording';
+import { createRecordingLibrary } from '../../src/recording/recording-library';
 import type { Services } from '../../src/services/create-services';
+import { createRecordingRepository } from '../../src/storage/recording-repository';
 import { buildChord } from '../../src/theory/chords';
 import { MAJOR_SCALE_STEPS } from '../../src/theory/scales';
 import { createSeededRandom } from '../../test/fakes/seeded-random';
@@ -54,18 +56,33 @@ function createEvents(seed: number): RecordedEvent[] {
   return events.sort((first, second) => first.timeMs - second.timeMs);
 }
 
-/** Saves `recordingCount` recordings, and gives the newest ones `names`. */
+/** A higher `index` gives an older take with another melody. */
+export function createSampleTake({ platform }: Services, index: number): Take {
+  return {
+    id: platform.createUuid(),
+    createdAtEpochMs: platform.clock.getEpochMs() - index * RECORDING_INTERVAL_MS,
+    events: createEvents(index + 1),
+    storedEventCount: 0,
+  };
+}
+
+/** Stores `recordingCount` recordings, and gives the newest ones `names`. */
 export async function saveSampleRecordings(
-  { platform, recordings: { library } }: Services,
+  services: Services,
   recordingCount: number,
   names: string[] = [],
 ): Promise<void> {
+  // The app's own library would show a toast and render the list for each one.
+  const library = createRecordingLibrary({
+    clock: services.platform.clock,
+    notifier: { showNotification() {} },
+    repository: createRecordingRepository(services.storage),
+  });
   for (let index = recordingCount - 1; index >= 0; index -= 1) {
-    const id = platform.createUuid();
-    const createdAtEpochMs = platform.clock.getEpochMs() - index * RECORDING_INTERVAL_MS;
-    const events = createEvents(index + 1);
-    await library.saveTake({ id, createdAtEpochMs, events, storedEventCount: 0 });
+    const take = createSampleTake(services, index);
+    await library.saveTake(take);
     const name = names[index];
-    if (name) await library.renameRecording(id, name);
+    if (name) await library.renameRecording(take.id, name);
   }
+  await services.recordings.library.loadRecordings();
 }

@@ -6,7 +6,7 @@ import { Section } from '../../ui/section';
 import { Switch } from '../../ui/switch';
 import { useServices } from '../services-context';
 import { NameRow } from './name-row';
-import { PlayerAvatar } from './player-avatar';
+import { OwnAvatar } from './player-avatar';
 
 const MODE_TEXTS = {
   join: { name: 'Your name in a jam', sound: 'As well as on the host' },
@@ -24,7 +24,7 @@ export function DeviceSection({ mode }: { mode: keyof typeof MODE_TEXTS }): Reac
           testID="device-name"
           name={deviceName}
           subtitle={MODE_TEXTS[mode].name}
-          leading={<PlayerAvatar name={deviceName} />}
+          leading={<OwnAvatar name={deviceName} />}
           dialogTitle="Name this device"
           message="Others on this network can see the name."
           onSubmit={connections.renameDevice}

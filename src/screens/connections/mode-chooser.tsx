@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.medium,
-    minHeight: 56,
+    minHeight: 58,
     paddingLeft: spacing.large,
     paddingRight: spacing.small,
     paddingVertical: spacing.hairline,

@@ -1,9 +1,18 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Notice } from '../../ui/notice';
+import { useServices } from '../services-context';
 
-export function OfflineNotice(): ReactElement {
+/** A mode has no address until it has read them, which must not flash this notice. */
+const OFFLINE_NOTICE_DELAY_MS = 500;
+
+export function OfflineNotice(): ReactElement | null {
+  const { clock } = useServices().platform;
+  const [isDue, setIsDue] = useState(false);
+  useEffect(() => clock.startTimeout(() => setIsDue(true), OFFLINE_NOTICE_DELAY_MS), [clock]);
+  if (!isDue) return null;
+
   return (
     <Notice
       testID="offline-notice"

@@ -1,3 +1,4 @@
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
@@ -34,6 +35,15 @@ export function PlayerAvatar({ name, isDimmed = false }: PlayerAvatarProps): Rea
       >
         {initial.toUpperCase()}
       </Text>
+    </View>
+  );
+}
+
+/** The user's own avatar, in the colour that the host sees. */
+export function OwnAvatar({ name }: { name: string }): ReactElement {
+  return (
+    <View aria-hidden style={[styles.avatar, { backgroundColor: getAvatarColor(name) }]}>
+      <UserRound size={22} color={colors.inverseText} />
     </View>
   );
 }

@@ -42,16 +42,17 @@ export function StatusCard(props: StatusCardProps): ReactElement {
     <Card testID={testID} isPadded style={styles.card}>
       <View style={styles.header}>
         <IconBadge icon={icon} tone={tone} />
-        {/* The latency changes each second, so it stays outside the live region. */}
-        <View role="status" aria-live="polite" style={styles.texts}>
+        <View style={styles.texts}>
           <Text variant="heading">{title}</Text>
           {subtitle ? (
-            <Text variant="caption" color={colors.secondaryText}>
-              {subtitle}
-            </Text>
+            <View style={styles.details}>
+              <Text aria-live="polite" variant="caption" color={colors.secondaryText}>
+                {subtitle}
+              </Text>
+              <LatencyLabel latencyMs={latencyMs ?? null} />
+            </View>
           ) : null}
         </View>
-        <LatencyLabel latencyMs={latencyMs ?? null} />
       </View>
       {message ? <Text color={colors.secondaryText}>{message}</Text> : null}
       {actions && (
@@ -69,6 +70,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.large },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.large },
   texts: { flex: 1, gap: spacing.hairline },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.medium },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
   action: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -22,13 +22,13 @@ function SenderPanel({ sender }: { sender: MidiSender }): ReactElement {
 
   return (
     <>
+      {isOffline && !isConnected && <OfflineNotice />}
       <StatusCard
         testID={`midi-${connection.status}`}
         {...describeMidiConnection(connection, sender)}
       />
       {!isConnected && (
         <>
-          {isOffline && <OfflineNotice />}
           {!isOffline && hasDiscoveryFailed && (
             <DiscoveryNotice message="You can still connect by address." />
           )}
