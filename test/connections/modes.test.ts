@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { CONNECTION_MODES } from '../../src/settings/settings-schema';
 import { createConnectionFixture } from './connection-fixture';
 
