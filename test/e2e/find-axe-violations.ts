@@ -17,5 +17,7 @@ export async function findAxeViolations(page: Page, selector = 'html'): Promise<
   const { violations } = await page.evaluate<axe.AxeResults>(
     `axe.run(${JSON.stringify(selector)})`,
   );
-  return violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join(', ')}`);
+  return violations.map(
+    ({ id, nodes }) => `${id}: ${nodes.map(({ target }) => target).join(', ')}`,
+  );
 }

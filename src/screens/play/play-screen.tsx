@@ -1,6 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getSheetWidth } from '../../ui/sheet-layout';
 import { createKeyHandlers } from '../keyboard/key-handlers';
@@ -61,6 +61,13 @@ export function PlayScreen(): ReactElement {
 
   return (
     <TouchSurface coveredX={coveredX} enabledRects={litRects}>
+      <View
+        accessible
+        role="heading"
+        aria-label="Play"
+        aria-hidden={isSheetOpen}
+        style={styles.heading}
+      />
       {/* First in the focus order, and drawn on top by its layer. */}
       {tourPhase && litRects && (
         <TourOverlay phase={tourPhase} layout={layout} litRects={litRects} />
@@ -78,3 +85,8 @@ export function PlayScreen(): ReactElement {
     </TouchSurface>
   );
 }
+
+const styles = StyleSheet.create({
+  // Only a screen reader needs the screen's title.
+  heading: { position: 'absolute', width: 1, height: 1 },
+});
