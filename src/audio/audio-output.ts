@@ -44,15 +44,19 @@ export function createAudioOutput(dependencies: AudioOutputDependencies): AudioO
   }
 
   /** A device reports `running` before it renders; a clock offset measured then would be wrong. */
+  function finishStartIfRendering(): void {
+    if (status !== 'starting' || graph?.context.state !== 'running') return;
+    if (graph.context.currentTime <= audioTimeAtResume) return;
+    status = 'running';
+    onRunning(graph);
+  }
+
+  /** On Android, `resume` resolves while the stream is still starting and reports `suspended`. */
   function waitUntilRendering(): void {
     cancelPoll?.();
-    if (status !== 'starting' || graph?.context.state !== 'running') return;
-    if (graph.context.currentTime > audioTimeAtResume) {
-      status = 'running';
-      onRunning(graph);
-    } else {
-      cancelPoll = clock.startTimeout(waitUntilRendering, START_POLL_INTERVAL_MS);
-    }
+    finishStartIfRendering();
+    if (status !== 'starting' || !graph) return;
+    cancelPoll = clock.startTimeout(waitUntilRendering, START_POLL_INTERVAL_MS);
   }
 
   function isRunning(): boolean {
@@ -67,7 +71,7 @@ export function createAudioOutput(dependencies: AudioOutputDependencies): AudioO
     if (!graph) return;
     if (!wasStarting) audioTimeAtResume = graph.context.currentTime;
     graph.context.resume().then(waitUntilRendering, onError);
-    waitUntilRendering();
+    finishStartIfRendering();
   }
 
   async function closeAndReopen(previousGraph: AudioGraph): Promise<void> {

@@ -285,6 +285,42 @@ describe('the output', () => {
     expect(platform.getClicks().map(({ startTimeMs }) => startTimeMs)).toEqual([2400]);
   });
 
+  test('a jam guest’s notes do not take the output back from a call', async () => {
+    const { platform, clock, engine, holdNote, advanceByMs } = await createRunningFixture();
+    const guestNote = { noteId: createNoteId(), channel: 1, part: 'chord', note: 64, program: 0 };
+    platform.interruptOutput();
+
+    holdNote(60, { channel: 1 });
+    const startTimeMs = clock.getTimeMs();
+    engine.scheduleNote({ ...guestNote, velocity: 100, startTimeMs, durationMs: 200 });
+    await advanceByMs(100);
+
+    expect(platform.isOutputRunning()).toBe(false);
+  });
+
+  test('a note released while Android reopens its stream does not stick', async () => {
+    const { platform, holdNote, advanceByMs, getSoundingPitches } = await createRunningFixture();
+    const releaseNote = holdNote(60);
+    await advanceByMs(100);
+
+    platform.reopenStream(200);
+    releaseNote();
+    await advanceByMs(300);
+
+    expect(getSoundingPitches()).toEqual([]);
+  });
+
+  test('a note pressed while Android reopens its stream sounds once it is open', async () => {
+    const { platform, holdNote, advanceByMs, getSoundingPitches } = await createRunningFixture();
+    platform.reopenStream(200);
+
+    holdNote(60);
+    await advanceByMs(0);
+    await advanceByMs(300);
+
+    expect(getSoundingPitches()).toEqual([60]);
+  });
+
   test('a note in the background is never heard', async () => {
     const { engine, holdNote, getStartedPitches } = await createRunningFixture();
     engine.suspendOutput();

@@ -1,5 +1,6 @@
 import { proxy } from 'valtio/vanilla';
 import { createEmitter } from '../base/emitter';
+import { LOCAL_CHANNEL, PLAYBACK_CHANNEL, PREVIEW_CHANNEL } from '../midi/events';
 import type { Notifier } from '../notifications/notifier';
 import type { LatencyMode } from '../settings/settings-schema';
 import type { Clock } from '../timing/clock';
@@ -10,6 +11,9 @@ import { createPresetCache } from './preset-cache';
 import { createSampler, type Sampler } from './sampler';
 import type { SoundEngine, SoundEngineState } from './sound-engine';
 import { createWaitingNotes, type WaitingNotes } from './waiting-notes';
+
+/** The channels that this device's user starts. The others belong to jam guests. */
+const OWN_CHANNELS = [LOCAL_CHANNEL, PLAYBACK_CHANNEL, PREVIEW_CHANNEL];
 
 export interface SoundEngineDependencies {
   platform: AudioPlatform;
@@ -76,10 +80,10 @@ export function createSoundEngine(dependencies: SoundEngineDependencies): SoundE
 
   const getRunningSampler = (): Sampler | null => (output.isRunning() ? sampler : null);
 
-  /** Only what a person plays now ends an interruption: a metronome must not sound over a call. */
-  function getNoteTarget(isPlayedNow: boolean): Sampler | WaitingNotes | null {
+  /** Only a note played now on this device ends an interruption; a click or a guest's does not. */
+  function getNoteTarget(endsInterruption: boolean): Sampler | WaitingNotes | null {
     if (isInBackground) return null;
-    if (isPlayedNow || !isInterrupted) output.resume();
+    if (endsInterruption || !isInterrupted) output.resume();
     return getRunningSampler() ?? waitingNotes;
   }
 
@@ -107,7 +111,7 @@ export function createSoundEngine(dependencies: SoundEngineDependencies): SoundE
     state,
     sendEvent(event) {
       if (event.type === 'noteOn') {
-        getNoteTarget(true)?.startNote(event);
+        getNoteTarget(OWN_CHANNELS.includes(event.channel))?.startNote(event);
       } else if (event.type === 'noteOff') {
         sampler?.releaseNote(event.noteId);
         waitingNotes.releaseNote(event.noteId);
@@ -116,8 +120,10 @@ export function createSoundEngine(dependencies: SoundEngineDependencies): SoundE
         getRunningSampler()?.setModulation(event.channel, event.value);
       }
     },
-    scheduleNote: (note) =>
-      getNoteTarget(note.startTimeMs <= clock.getTimeMs())?.scheduleNote(note),
+    scheduleNote(note) {
+      const isDue = note.startTimeMs <= clock.getTimeMs();
+      getNoteTarget(isDue && OWN_CHANNELS.includes(note.channel))?.scheduleNote(note);
+    },
     scheduleClick: (click) => getNoteTarget(false)?.scheduleClick(click),
     cancelNote(noteId) {
       sampler?.cancelNote(noteId);

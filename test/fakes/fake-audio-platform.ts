@@ -29,6 +29,8 @@ export interface FakeAudioPlatform extends AudioPlatform {
   interruptOutput: () => void;
   endInterruption: () => void;
   changeRoute: () => void;
+  /** As when headphones are unplugged on Android: no event, and a stall that `resume` cannot end. */
+  reopenStream: (durationMs: number) => void;
   /** How long a context takes to start, on the clock. With 0, the default, it starts at once. */
   setStartDelayMs: (delayMs: number) => void;
   setBankFailing: (isFailing: boolean) => void;
@@ -44,6 +46,7 @@ export function createFakeAudioPlatform(clock: Clock): FakeAudioPlatform {
   let latencyMode: LatencyMode | null = null;
   let startDelayMs = 0;
   let state = 'suspended';
+  let isReopening = false;
   /** The audio time at `anchorTimeMs`, from which it advances while the context runs. */
   let anchorAudioTime = 0;
   let anchorTimeMs = 0;
@@ -83,7 +86,7 @@ export function createFakeAudioPlatform(clock: Clock): FakeAudioPlatform {
           if (startDelayMs > 0) {
             await new Promise<void>((resolve) => clock.startTimeout(resolve, startDelayMs));
           }
-          setState('running');
+          if (!isReopening) setState('running');
         },
         suspend: async () => setState('suspended'),
         async close() {
@@ -106,6 +109,14 @@ export function createFakeAudioPlatform(clock: Clock): FakeAudioPlatform {
     },
     endInterruption: () => outputEvents.emit('interruptionEnded'),
     changeRoute: () => outputEvents.emit('routeChanged'),
+    reopenStream(durationMs) {
+      isReopening = true;
+      setState('suspended');
+      clock.startTimeout(() => {
+        isReopening = false;
+        setState('running');
+      }, durationMs);
+    },
     setStartDelayMs(delayMs) {
       startDelayMs = delayMs;
     },
