@@ -68,3 +68,16 @@ export function createFakeSoundBank(clock: Clock): FakeSoundBank {
     },
   };
 }
+
+/** A constant signal of 2.5 ms, which falls silent between notes and so shows each exact onset. */
+export const PULSE_FRAMES = new Int16Array(120).fill(10_000);
+
+export function createPulseSoundBank(): SoundBankReader {
+  return {
+    readPreset: async (program) => ({
+      ...createPreset(program),
+      zones: [{ sampleIndex: 0, generators: { scaleTuning: 0 }, modulatorIndexes: [0] }],
+    }),
+    readSample: async () => PULSE_FRAMES,
+  };
+}

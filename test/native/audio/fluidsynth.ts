@@ -1,4 +1,4 @@
-import { writeMidi } from 'midi-file';
+import { writeMidi, type MidiEvent } from 'midi-file';
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -37,22 +37,26 @@ function createMidiFile(notes: ReferenceNote[]) {
 
   return writeMidi({
     header: { format: 0, numTracks: 1, ticksPerBeat: TICKS_PER_BEAT },
-    tracks: [[...track, { deltaTime: 0, type: 'endOfTrack' }]],
+    tracks: [[...(track as MidiEvent[]), { deltaTime: 0, type: 'endOfTrack' }]],
   });
+}
+
+/** Writes `notes` into `directory`, and returns the arguments that render them to `output.f32`. */
+export function prepareFluidSynthRun(directory: string, notes: ReferenceNote[], gain: number) {
+  const midiPath = path.join(directory, 'notes.mid');
+  writeFileSync(midiPath, Buffer.from(createMidiFile(notes)));
+  return [
+    ...['-ni', '-q', '-R0', '-C0', `-g${gain}`, `-r${SAMPLE_RATE}`],
+    ...['-T', 'raw', '-O', 'float', '-F', path.join(directory, 'output.f32')],
+    require.resolve('generaluser/GeneralUser.sf2'),
+    midiPath,
+  ];
 }
 
 /** Renders `notes` from the original SoundFont, without reverb or chorus. */
 export function renderWithFluidSynth(notes: ReferenceNote[], gain: number) {
   return runInTemporaryDirectory((directory) => {
-    const midiPath = path.join(directory, 'notes.mid');
-    const outputPath = path.join(directory, 'output.f32');
-    writeFileSync(midiPath, Buffer.from(createMidiFile(notes)));
-    execFileSync('fluidsynth', [
-      ...['-ni', '-q', '-R0', '-C0', `-g${gain}`, `-r${SAMPLE_RATE}`],
-      ...['-T', 'raw', '-O', 'float', '-F', outputPath],
-      require.resolve('generaluser/GeneralUser.sf2'),
-      midiPath,
-    ]);
-    return readStereoFile(outputPath);
+    execFileSync('fluidsynth', prepareFluidSynthRun(directory, notes, gain));
+    return readStereoFile(path.join(directory, 'output.f32'));
   });
 }

@@ -19,6 +19,8 @@ export interface Rendering extends Stereo {
   /** The nodes that the core still holds once every handle has had its last use. */
   liveNodeCount: number;
   droppedCommandCount: number;
+  /** The bytes allocated at each `measureHeap` command. */
+  heapByteCounts: number[];
 }
 
 /** Compiles the trace player. With nothing changed, this takes under a second. */
@@ -42,8 +44,8 @@ export function readStereoFile(filePath: string): Stereo {
   const left = new Float32Array(frames.length / 2);
   const right = new Float32Array(frames.length / 2);
   for (let index = 0; index < left.length; index++) {
-    left[index] = frames[2 * index];
-    right[index] = frames[2 * index + 1];
+    left[index] = frames[2 * index] ?? 0;
+    right[index] = frames[2 * index + 1] ?? 0;
   }
   return { left, right };
 }
@@ -52,7 +54,7 @@ function getUsedIds({ name, targetId, values }: GraphCommand) {
   const ids = ['connect', 'disconnect', 'setBuffer'].includes(name)
     ? [targetId, String(values[0])]
     : [targetId];
-  return ids.map((id) => id.split('.')[0]);
+  return ids.map((id) => id.replace(/\..*/, ''));
 }
 
 /** Releases each handle after its last use, which is the earliest that JavaScript could. */
@@ -76,9 +78,9 @@ function formatTrace(commands: GraphCommand[]) {
 /** Plays `commands` on react-native-audio-api's C++ core. */
 export function renderOnPhoneCore(commands: GraphCommand[]): Rendering {
   return runInTemporaryDirectory((directory) => {
-    const [tracePath, framesPath, outputPath] = ['trace.txt', 'frames.f32', 'output.f32'].map(
-      (fileName) => path.join(directory, fileName),
-    );
+    const tracePath = path.join(directory, 'trace.txt');
+    const framesPath = path.join(directory, 'frames.f32');
+    const outputPath = path.join(directory, 'output.f32');
     writeFileSync(tracePath, formatTrace(commands));
     const chunks = commands.flatMap(({ frames }) => (frames ? [Buffer.from(frames.buffer)] : []));
     writeFileSync(framesPath, Buffer.concat(chunks));
@@ -87,7 +89,7 @@ export function renderOnPhoneCore(commands: GraphCommand[]): Rendering {
       path.join(BUILD_DIRECTORY, 'replay-audio-trace'),
       [String(SAMPLE_RATE), tracePath, framesPath, outputPath],
       // The core busy-waits on a full graph queue, which would otherwise hang the run.
-      { encoding: 'utf8', timeout: 100_000 },
+      { encoding: 'utf8', timeout: 300_000 },
     );
     return { ...JSON.parse(statistics), ...readStereoFile(outputPath) };
   });

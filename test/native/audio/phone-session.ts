@@ -85,6 +85,7 @@ export function createPhoneSession({
       engine.suspendOutput();
       engine.resumeOutput();
     },
+    measureHeap: () => void getCommands().push({ name: 'measureHeap', targetId: '-', values: [] }),
     getCommands,
     render: () => renderOnPhoneCore(getCommands()),
   };

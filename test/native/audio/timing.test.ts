@@ -3,8 +3,7 @@ import { createMetronome } from '../../../src/instrument/metronome';
 import { createChordQualityStore } from '../../../src/settings/chord-quality-store';
 import { createSettingsStore } from '../../../src/settings/settings-store';
 import { createBeatGrid } from '../../../src/timing/beat-grid';
-import { createFakeSoundBank } from '../../fakes/fake-audio-bank';
-import { createFakeClock } from '../../fakes/fake-clock';
+import { createPulseSoundBank } from '../../fakes/fake-audio-bank';
 import { BUILD_TIMEOUT_MS, buildPhoneCore, SAMPLE_RATE } from './phone-core';
 import { createPhoneSession } from './phone-session';
 import { findOnsetFrames, getFrameIndex, getPeak, sliceStereo } from './signal-analysis';
@@ -12,19 +11,6 @@ import { findOnsetFrames, getFrameIndex, getPeak, sliceStereo } from './signal-a
 const INPUT_ID = 'finger';
 
 beforeAll(buildPhoneCore, BUILD_TIMEOUT_MS);
-
-/** A constant signal of 2.5 ms, which falls silent between notes and so shows each exact onset. */
-function createPulseSoundBank() {
-  const frames = new Int16Array(120).fill(10_000);
-  const { readPreset } = createFakeSoundBank(createFakeClock());
-  return {
-    async readPreset(program) {
-      const preset = await readPreset(program);
-      return { ...preset, zones: [{ ...preset.zones[0], generators: { scaleTuning: 0 } }] };
-    },
-    readSample: async () => frames,
-  };
-}
 
 async function createInstrumentSession(settingChanges, sessionOptions) {
   const session = createPhoneSession(sessionOptions);

@@ -232,6 +232,11 @@ const DSPAudioBuffer &GraphPlayer::renderBlock() {
   return *output_;
 }
 
+void GraphPlayer::forgetDestroyedNodes() {
+  std::erase_if(createdNodes_, [](const auto &node) { return node.expired(); });
+  createdNodes_.shrink_to_fit();
+}
+
 size_t GraphPlayer::countLiveNodes() const {
   return std::ranges::count_if(
       createdNodes_, [](const auto &node) { return !node.expired(); });

@@ -34,6 +34,8 @@ public:
   void releaseHandle(const std::string &id);
   const audioapi::DSPAudioBuffer &renderBlock();
 
+  /** The weak pointer that tracks a node keeps its storage allocated. */
+  void forgetDestroyedNodes();
   size_t countLiveNodes() const;
   size_t getDroppedCommandCount() const { return droppedCommandCount_; }
 

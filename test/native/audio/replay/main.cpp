@@ -3,7 +3,8 @@
 //
 // Renders a trace of graph commands to interleaved stereo float32, and prints
 // statistics as JSON. A line is `<name> <target id> <values...>`; `render -
-// <n>` pulls n blocks, and `release <id>` drops a handle.
+// <n>` pulls n blocks, `release <id>` drops a handle, and `measureHeap -`
+// notes how many bytes are allocated.
 
 #include <audioapi/core/utils/Constants.h>
 
@@ -12,6 +13,7 @@
 #include <filesystem>
 #include <fstream>
 #include <iostream>
+#include <malloc.h>
 #include <sstream>
 #include <thread>
 
@@ -61,6 +63,13 @@ void waitForDestruction(GraphPlayer &player) {
   }
 }
 
+size_t measureHeapBytes(GraphPlayer &player) {
+  waitForDestruction(player);
+  player.forgetDestroyedNodes();
+  const auto heap = mallinfo2();
+  return heap.uordblks + heap.hblkhd;
+}
+
 } // namespace
 
 int main(int argumentCount, char **arguments) {
@@ -72,11 +81,15 @@ int main(int argumentCount, char **arguments) {
   std::ifstream trace(arguments[2]);
   std::ofstream output(arguments[4], std::ios::binary);
   double renderCpuSeconds = 0;
+  std::string heapByteCounts;
 
   for (std::string line; std::getline(trace, line);) {
     const Command command = parseCommand(line);
     if (command.name == "release") {
       player.releaseHandle(command.targetId);
+    } else if (command.name == "measureHeap") {
+      heapByteCounts += heapByteCounts.empty() ? "" : ",";
+      heapByteCounts += std::to_string(measureHeapBytes(player));
     } else if (command.name == "render") {
       for (int blockCount = std::stoi(command.values.at(0)); blockCount > 0;
            blockCount--) {
@@ -94,5 +107,5 @@ int main(int argumentCount, char **arguments) {
   std::cout << "{\"renderCpuSeconds\":" << renderCpuSeconds
             << ",\"liveNodeCount\":" << player.countLiveNodes()
             << ",\"droppedCommandCount\":" << player.getDroppedCommandCount()
-            << "}\n";
+            << ",\"heapByteCounts\":[" << heapByteCounts << "]}\n";
 }
