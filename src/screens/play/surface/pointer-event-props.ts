@@ -1,4 +1,5 @@
 import type { NativePointerEvent, PointerEvent, ViewProps } from 'react-native';
+import type { Unsubscribe } from '../../../base/emitter';
 import type { Point } from '../layout/rect';
 import type { PointerTracker } from './pointer-tracker';
 
@@ -11,7 +12,7 @@ interface BrowserViewProps extends ViewProps {
   onContextMenu: (event: Event) => void;
 }
 
-/** Feeds `tracker` from a browser's pointer events, which cover the mouse, pens and fingers. */
+/** Feeds `tracker` the presses and releases of a browser's mouse, pens and fingers. */
 export function createPointerEventProps(tracker: PointerTracker): BrowserViewProps {
   return {
     onPointerDown({ nativeEvent, currentTarget }: PointerEvent) {
@@ -20,8 +21,6 @@ export function createPointerEventProps(tracker: PointerTracker): BrowserViewPro
       // Capture keeps the events coming outside the window, and after the pressed view is removed.
       if (currentTarget instanceof Element) currentTarget.setPointerCapture(nativeEvent.pointerId);
     },
-    onPointerMove: ({ nativeEvent }) =>
-      tracker.movePointer(nativeEvent.pointerId, getPoint(nativeEvent)),
     onPointerUp: ({ nativeEvent }) => tracker.endPointer(nativeEvent.pointerId),
     onPointerCancel: ({ nativeEvent }) => tracker.cancelPointer(nativeEvent.pointerId),
     // A clicked control must not take the focus, or the next key would draw a focus ring on it.
@@ -31,7 +30,31 @@ export function createPointerEventProps(tracker: PointerTracker): BrowserViewPro
   };
 }
 
-function getPoint({ clientX, clientY }: NativePointerEvent): Point {
+/**
+ * Feeds `tracker` the moves over `surface` before React and react-native-web see them. A browser
+ * sends two events per finger and frame, and their dispatch would delay the next finger's note.
+ */
+export function subscribeToPointerMoves(surface: Element, tracker: PointerTracker): Unsubscribe {
+  const controller = new AbortController();
+  const options = { capture: true, passive: true, signal: controller.signal };
+
+  function stopIfOnSurface(event: Event): void {
+    if (event.target instanceof Node && surface.contains(event.target)) event.stopPropagation();
+  }
+
+  surface.ownerDocument.addEventListener(
+    'pointermove',
+    (event) => {
+      tracker.movePointer(event.pointerId, getPoint(event));
+      stopIfOnSurface(event);
+    },
+    options,
+  );
+  surface.ownerDocument.addEventListener('touchmove', stopIfOnSurface, options);
+  return () => controller.abort();
+}
+
+function getPoint({ clientX, clientY }: Pick<NativePointerEvent, 'clientX' | 'clientY'>): Point {
   return { x: clientX, y: clientY };
 }
 

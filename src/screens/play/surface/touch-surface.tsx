@@ -1,7 +1,7 @@
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services-context';
-import { createPointerEventProps } from './pointer-event-props';
+import { createPointerEventProps, subscribeToPointerMoves } from './pointer-event-props';
 import { createPointerTracker } from './pointer-tracker';
 import { SurfaceContext, type Surface } from './surface-context';
 import { createTouchEventProps } from './touch-event-props';
@@ -21,6 +21,7 @@ export function TouchSurface({
   children,
 }: TouchSurfaceProps): ReactElement {
   const { platform } = useServices();
+  const viewRef = useRef<View>(null);
   const [tracker] = useState(createPointerTracker);
   const isMotionReduced = useAccessibilitySetting('reduceMotionChanged');
   const surface = useMemo(
@@ -34,6 +35,11 @@ export function TouchSurface({
   );
   const isScreenReaderEnabled = useAccessibilitySetting('screenReaderChanged');
 
+  useEffect(() => {
+    if (!usesTouchEvents && viewRef.current instanceof Element) {
+      return subscribeToPointerMoves(viewRef.current, tracker);
+    }
+  }, [tracker, usesTouchEvents]);
   useEffect(() => {
     tracker.setCoveredX(coveredX);
     if (coveredX !== Infinity) tracker.abandonPointers();
@@ -52,6 +58,7 @@ export function TouchSurface({
   const isOnlyTarget = usesTouchEvents && !isScreenReaderEnabled;
   return (
     <View
+      ref={viewRef}
       testID="play-surface"
       role="main"
       style={[styles.surface, isOnlyTarget && styles.onlyTarget]}
