@@ -1,0 +1,83 @@
+import type { Browser, Page } from '@playwright/test';
+import path from 'node:path';
+import type { SimulatedApp } from '../../test/e2e/simulated-app';
+import { REPOSITORY_ROOT } from '../repository-root';
+import {
+  applyDisplay,
+  DISPLAYS,
+  formatDisplayName,
+  LANDSCAPE_PHONE,
+  shrinkTextsToFit,
+  type Display,
+} from './displays';
+import { ANIMATION_DURATION_MS, createDriver, type Flow, type ScreenState } from './flow';
+
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'screenshots');
+
+/** Saves each picture of `flow` whose name matches `namePattern`. */
+export async function captureFlow(
+  browser: Browser,
+  app: SimulatedApp,
+  { scenario, hasLongNames, states }: Flow,
+  namePattern: RegExp,
+) {
+  const getDisplays = (state: ScreenState) =>
+    DISPLAYS.filter((display) => namePattern.test(formatPictureName(state, display)));
+  const lastStateIndex = states.findLastIndex((state) => getDisplays(state).length > 0);
+  if (lastStateIndex === -1) return;
+
+  const page = await browser.newPage({ hasTouch: true, viewport: LANDSCAPE_PHONE });
+  const session = await page.context().newCDPSession(page);
+  const driver = await createDriver(page);
+  await app.openScenario(page, scenario, { hasLongNames });
+
+  async function showDisplay(display: Display) {
+    await applyDisplay(page, session, display);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+  }
+
+  for (const state of states.slice(0, lastStateIndex + 1)) {
+    if (state.runSteps) {
+      // At this size every control is on Play, and stays reachable beside a sheet.
+      await showDisplay(LANDSCAPE_PHONE);
+      await state.runSteps(driver);
+    }
+    for (const display of getDisplays(state)) {
+      await showDisplay(display);
+      if (state.prepareCapture) {
+        await state.prepareCapture(driver);
+        await page.waitForTimeout(ANIMATION_DURATION_MS);
+      }
+      await shrinkTextsToFit(page, display);
+      await capturePages(page, formatPictureName(state, display), state.maxPageCount ?? 1);
+      await driver.releaseViews();
+    }
+  }
+  await page.close();
+}
+
+function formatPictureName(state: ScreenState, display: Display): string {
+  return `${state.name}_${formatDisplayName(display)}`;
+}
+
+async function capturePages(page: Page, pictureName: string, maxPageCount: number) {
+  for (let pageIndex = 0; pageIndex < maxPageCount; pageIndex++) {
+    const isLastPage = maxPageCount === 1 || (await scrollSheetToPage(page, pageIndex));
+    const suffix = maxPageCount === 1 ? '' : `_${String(pageIndex + 1).padStart(2, '0')}`;
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${pictureName}${suffix}.png`) });
+    if (isLastPage) break;
+  }
+  console.log(pictureName);
+}
+
+/** Returns whether the end of the open sheet is now in view. */
+function scrollSheetToPage(page: Page, pageIndex: number): Promise<boolean> {
+  return page.locator('[role=dialog] div').evaluateAll((views, index) => {
+    const scrollView = views.find((view) => getComputedStyle(view).overflowY === 'auto');
+    if (!scrollView) return true;
+    const { clientHeight, scrollHeight } = scrollView;
+    const scrollOffset = index * clientHeight * 0.9;
+    scrollView.scrollTop = scrollOffset;
+    return scrollOffset + clientHeight >= scrollHeight;
+  }, pageIndex);
+}
