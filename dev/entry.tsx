@@ -6,6 +6,7 @@ import type { Platform } from '../src/services/platform';
 import { createSystemClock } from '../src/timing/clock';
 import { DEFAULT_SCENARIO, SCENARIOS } from './scenarios/all-scenarios';
 import type { Scenario } from './scenarios/scenario';
+import { simulateFontScale } from './simulate-font-scale';
 import { createSimulatedNetwork } from './simulated-network';
 
 const query = new URLSearchParams(location.search);
@@ -23,6 +24,7 @@ async function runScenario({ overridePlatform, runSteps }: Scenario): Promise<vo
     playHapticTick: () => {},
     canHostJam: false,
   };
+  simulateFontScale();
   const services = startApp({ ...phone, ...overridePlatform?.(phone) });
 
   await services.settingsRestored;

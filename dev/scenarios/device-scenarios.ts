@@ -1,3 +1,4 @@
+import { createWindowKeyboard } from '../../desktop/window/window-keyboard';
 import type { Database } from '../../src/storage/database';
 import { createSampleTake, saveSampleRecordings } from './sample-recordings';
 import { waitUntil, type Scenario } from './scenario';
@@ -37,6 +38,7 @@ function createDiskFullScenario(): Scenario {
 
 export const DEVICE_SCENARIOS: Record<string, Scenario> = {
   play: { path: '/' },
+  keyboard: { path: '/', overridePlatform: () => ({ keyboard: createWindowKeyboard() }) },
   'first-launch': {
     path: '/',
     runSteps: async ({ services }) => services.settings.updateSettings({ tourCompleted: false }),
