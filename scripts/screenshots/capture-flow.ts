@@ -20,8 +20,8 @@ export async function captureFlow(
   app: SimulatedApp,
   { scenario, hasLongNames, states }: Flow,
   namePattern: RegExp,
-) {
-  const getDisplays = (state: ScreenState) =>
+): Promise<void> {
+  const getDisplays = (state: ScreenState): Display[] =>
     DISPLAYS.filter((display) => namePattern.test(formatPictureName(state, display)));
   const lastStateIndex = states.findLastIndex((state) => getDisplays(state).length > 0);
   if (lastStateIndex === -1) return;
@@ -31,7 +31,7 @@ export async function captureFlow(
   const driver = await createDriver(page);
   await app.openScenario(page, scenario, { hasLongNames });
 
-  async function showDisplay(display: Display) {
+  async function showDisplay(display: Display): Promise<void> {
     await applyDisplay(page, session, display);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
   }
@@ -60,7 +60,7 @@ function formatPictureName(state: ScreenState, display: Display): string {
   return `${state.name}_${formatDisplayName(display)}`;
 }
 
-async function capturePages(page: Page, pictureName: string, maxPageCount: number) {
+async function capturePages(page: Page, pictureName: string, maxPageCount: number): Promise<void> {
   for (let pageIndex = 0; pageIndex < maxPageCount; pageIndex++) {
     const isLastPage = maxPageCount === 1 || (await scrollSheetToPage(page, pageIndex));
     const suffix = maxPageCount === 1 ? '' : `_${String(pageIndex + 1).padStart(2, '0')}`;

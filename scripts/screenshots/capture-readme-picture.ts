@@ -6,7 +6,7 @@ import { LANDSCAPE_PHONE } from './displays';
 import { ANIMATION_DURATION_MS, createDriver } from './flow';
 
 /** Saves Play with chord I held in first inversion and a finger on the upper A. */
-export async function captureReadmePicture(browser: Browser, app: SimulatedApp) {
+export async function captureReadmePicture(browser: Browser, app: SimulatedApp): Promise<void> {
   const page = await browser.newPage({
     hasTouch: true,
     viewport: LANDSCAPE_PHONE,

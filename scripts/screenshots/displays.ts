@@ -30,7 +30,11 @@ export function formatDisplayName({ width, height, fontScale }: Display): string
   return `${width}x${height}_${fontScale > 1 ? 'large' : 'normal'}`;
 }
 
-export async function applyDisplay(page: Page, session: CDPSession, display: Display) {
+export async function applyDisplay(
+  page: Page,
+  session: CDPSession,
+  display: Display,
+): Promise<void> {
   const { width, height, insets, fontScale } = display;
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize({ width, height });
@@ -44,7 +48,7 @@ export async function applyDisplay(page: Page, session: CDPSession, display: Dis
 }
 
 /** Stands in for `adjustsFontSizeToFit`, but stops at the normal size, which a browser shows too. */
-export async function shrinkTextsToFit(page: Page, { fontScale }: Display) {
+export async function shrinkTextsToFit(page: Page, { fontScale }: Display): Promise<void> {
   await page.locator('[data-adjusts-font-size-to-fit]').evaluateAll((texts, initialScale) => {
     for (const text of texts) {
       for (let percent = initialScale * 100; percent >= 100; percent -= 5) {

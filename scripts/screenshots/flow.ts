@@ -1,14 +1,22 @@
 import type { Page } from '@playwright/test';
 import { createTouchscreen, getViewPoint } from '../../test/e2e/touchscreen';
 
-export type Driver = Awaited<ReturnType<typeof createDriver>>;
+export interface Driver {
+  page: Page;
+  tapViews: (...testIDs: string[]) => Promise<void>;
+  /** `yRatio` is measured from the view's top. */
+  holdView: (testID: string, yRatio?: number) => Promise<void>;
+  releaseViews: () => Promise<void>;
+}
+
+export type Step = (driver: Driver) => Promise<void>;
 
 export interface ScreenState {
   name: string;
   /** Runs once, and leads here from the previous state of the flow. */
-  runSteps?: (driver: Driver) => Promise<unknown>;
+  runSteps?: Step;
   /** Runs before each picture, for what a resize or a timeout ends: held notes and toasts. */
-  prepareCapture?: (driver: Driver) => Promise<unknown>;
+  prepareCapture?: Step;
   /** The most pictures to take while scrolling down the open sheet. The default is 1. */
   maxPageCount?: number;
 }
@@ -24,20 +32,19 @@ export interface Flow {
 /** Longer than any entrance, exit or release animation. */
 export const ANIMATION_DURATION_MS = 350;
 
-export async function createDriver(page: Page) {
+export async function createDriver(page: Page): Promise<Driver> {
   const touchscreen = await createTouchscreen(page);
   let isTouching = false;
 
   return {
     page,
-    async tapViews(...testIDs: string[]) {
+    async tapViews(...testIDs) {
       for (const testID of testIDs) {
         await page.getByTestId(testID).first().tap();
         await page.waitForTimeout(ANIMATION_DURATION_MS);
       }
     },
-    /** `yRatio` is measured from the view's top. */
-    async holdView(testID: string, yRatio = 0.5) {
+    async holdView(testID, yRatio = 0.5) {
       isTouching = true;
       await touchscreen.pressFinger(await getViewPoint(page, testID, 0.5, yRatio));
     },
@@ -49,18 +56,18 @@ export async function createDriver(page: Page) {
 }
 
 /** Returns the step that taps each view in turn. */
-export function createTapStep(...testIDs: string[]) {
-  return (driver: Driver) => driver.tapViews(...testIDs);
+export function createTapStep(...testIDs: string[]): Step {
+  return (driver) => driver.tapViews(...testIDs);
 }
 
 /** Returns the step that puts a finger on each view. */
-export function createHoldStep(...testIDs: string[]) {
-  return async (driver: Driver) => {
+export function createHoldStep(...testIDs: string[]): Step {
+  return async (driver) => {
     for (const testID of testIDs) await driver.holdView(testID);
   };
 }
 
 /** Returns the step that opens Setup, taps each view in it and closes it. */
-export function createSetupStep(...testIDs: string[]) {
+export function createSetupStep(...testIDs: string[]): Step {
   return createTapStep('setup-button', ...testIDs, 'close-button');
 }

@@ -2,11 +2,11 @@ import { createHoldStep, createSetupStep, createTapStep, type Driver, type Flow 
 
 const holdChordAndNote = createHoldStep('chord-pad-1', 'strip-cell-5');
 
-async function recordTune({ tapViews }: Driver) {
+async function recordTune({ tapViews }: Driver): Promise<void> {
   await tapViews('strip-cell-2', 'strip-cell-4', 'strip-cell-7', 'record-button');
 }
 
-async function playFourChords({ tapViews, holdView }: Driver) {
+async function playFourChords({ tapViews, holdView }: Driver): Promise<void> {
   await tapViews('chord-pad-6', 'chord-pad-4', 'chord-pad-5');
   await holdView('chord-pad-1');
 }

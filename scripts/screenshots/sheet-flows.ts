@@ -1,5 +1,5 @@
 import { CONNECTION_SCENARIOS, SCENARIOS } from '../../dev/scenarios/all-scenarios';
-import { createTapStep, type Driver, type Flow } from './flow';
+import { createTapStep, type Flow, type Step } from './flow';
 
 /** Their Play screens are captured with the steps that lead on from them. */
 const PLAY_SCENARIO_NAMES = ['play', 'first-launch', 'keyboard'];
@@ -14,8 +14,8 @@ function createScenarioFlows(scenario: string): Flow[] {
   return scenario in CONNECTION_SCENARIOS ? [flow, longNamesFlow] : [flow];
 }
 
-function createMenuItemStep(name: string) {
-  return ({ page }: Driver) => page.getByRole('menuitem', { name }).tap();
+function createMenuItemStep(name: string): Step {
+  return ({ page }) => page.getByRole('menuitem', { name }).tap();
 }
 
 export const SHEET_FLOWS: Flow[] = [
