@@ -1,6 +1,6 @@
 import { createWindowKeyboard } from '../../desktop/window/window-keyboard';
 import type { Database } from '../../src/storage/database';
-import { createSampleTake, saveSampleRecordings } from './sample-recordings';
+import { createSampleTake, openSampleDatabase } from './sample-recordings';
 import { waitUntil, type Scenario } from './scenario';
 
 const LONG_RECORDING_NAMES = [
@@ -14,6 +14,17 @@ function rejectWith(message: string): () => Promise<never> {
   return () => Promise.reject(new Error(message));
 }
 
+function createRecordingsScenario(recordingCount: number, names: string[]): Scenario {
+  return {
+    path: '/recordings',
+    overridePlatform: (platform) => ({
+      openDatabase: () => openSampleDatabase(platform, recordingCount, names),
+    }),
+    runSteps: ({ services }) =>
+      waitUntil(() => services.recordings.library.state.status === 'ready'),
+  };
+}
+
 function createDiskFullScenario(): Scenario {
   let isDiskFull = false;
   const failWrites = (database: Database): Database => ({
@@ -25,13 +36,13 @@ function createDiskFullScenario(): Scenario {
   });
   return {
     path: '/recordings',
-    overridePlatform: ({ openDatabase }) => ({
-      openDatabase: () => openDatabase().then(failWrites),
+    overridePlatform: (platform) => ({
+      openDatabase: () => openSampleDatabase(platform, 2).then(failWrites),
     }),
     async runSteps({ services }) {
-      await saveSampleRecordings(services, 2);
+      await waitUntil(() => services.recordings.library.state.status === 'ready');
       isDiskFull = true;
-      await services.recordings.library.saveTake(createSampleTake(services, 0));
+      await services.recordings.library.saveTake(createSampleTake(services.platform, 0));
     },
   };
 }
@@ -44,14 +55,8 @@ export const DEVICE_SCENARIOS: Record<string, Scenario> = {
     runSteps: async ({ services }) => services.settings.updateSettings({ tourCompleted: false }),
   },
   'recordings-empty': { path: '/recordings' },
-  'recordings-few': {
-    path: '/recordings',
-    runSteps: ({ services }) => saveSampleRecordings(services, 4, ['Rainy day chorus']),
-  },
-  'recordings-many': {
-    path: '/recordings',
-    runSteps: ({ services }) => saveSampleRecordings(services, 200, LONG_RECORDING_NAMES),
-  },
+  'recordings-few': createRecordingsScenario(4, ['Rainy day chorus']),
+  'recordings-many': createRecordingsScenario(200, LONG_RECORDING_NAMES),
   'disk-full': createDiskFullScenario(),
   'database-failed': {
     path: '/recordings',

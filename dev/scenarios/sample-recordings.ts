@@ -1,8 +1,10 @@
 import { getElement } from '../../src/base/get-element';
 import type { RecordedEvent, Take } from '../../src/recording/recording';
 import { createRecordingLibrary } from '../../src/recording/recording-library';
-import type { Services } from '../../src/services/create-services';
+import type { Platform } from '../../src/services/platform';
+import type { Database } from '../../src/storage/database';
 import { createRecordingRepository } from '../../src/storage/recording-repository';
+import { createStorage } from '../../src/storage/storage';
 import { buildChord } from '../../src/theory/chords';
 import { MAJOR_SCALE_STEPS } from '../../src/theory/scales';
 import { createSeededRandom } from '../../test/fakes/seeded-random';
@@ -57,7 +59,7 @@ function createEvents(seed: number): RecordedEvent[] {
 }
 
 /** A higher `index` gives an older take with another melody. */
-export function createSampleTake({ platform }: Services, index: number): Take {
+export function createSampleTake(platform: Platform, index: number): Take {
   return {
     id: platform.createUuid(),
     createdAtEpochMs: platform.clock.getEpochMs() - index * RECORDING_INTERVAL_MS,
@@ -66,23 +68,23 @@ export function createSampleTake({ platform }: Services, index: number): Take {
   };
 }
 
-/** Stores `recordingCount` recordings, and gives the newest ones `names`. */
-export async function saveSampleRecordings(
-  services: Services,
+/** Opens the platform's database with `recordingCount` recordings, the newest ones named `names`. */
+export async function openSampleDatabase(
+  platform: Platform,
   recordingCount: number,
   names: string[] = [],
-): Promise<void> {
-  // The app's own library would show a toast and render the list for each one.
+): Promise<Database> {
+  const database = await platform.openDatabase();
   const library = createRecordingLibrary({
-    clock: services.platform.clock,
+    clock: platform.clock,
     notifier: { showNotification() {} },
-    repository: createRecordingRepository(services.storage),
+    repository: createRecordingRepository(createStorage(async () => database)),
   });
   for (let index = recordingCount - 1; index >= 0; index -= 1) {
-    const take = createSampleTake(services, index);
+    const take = createSampleTake(platform, index);
     await library.saveTake(take);
     const name = names[index];
     if (name) await library.renameRecording(take.id, name);
   }
-  await services.recordings.library.loadRecordings();
+  return database;
 }

@@ -16,7 +16,7 @@ const ADVANCE_STEP_MS = 100;
 /** Enough for a mode to start or stop, and for a peer to answer. */
 const SETTLE_DURATION_MS = 500;
 
-export function turnModeOn({ connections }: Services, mode: NetworkMode) {
+function turnModeOn({ connections }: Services, mode: NetworkMode) {
   connections.selectMode(mode);
   connections.acceptExplanation();
 }

@@ -4,6 +4,7 @@ import {
   renderConnections,
 } from '../../../../test/connections/render-connections';
 import { getLitCellIndices } from '../../../../test/screens/render-play';
+import { getProgressions } from '../../../theory/progressions';
 
 const E_FLAT_DORIAN = { key: 3, scale: 'dorian', tempo: 96 } as const;
 
@@ -125,7 +126,7 @@ test('plays in the host’s key, scale and tempo', async () => {
   await app.pressFinger('strip-cell-2');
   await app.advanceByMs();
 
-  expect(screen.getByTestId('jam-joined')).toHaveTextContent(/E♭ Dorian · 96\sBPM/);
+  expect(screen.getByTestId('jam-joined')).toHaveTextContent(/E♭\sDorian · 96\sBPM/);
   expect(app.peer.audio.getSoundingNotes()).toMatchObject([{ note: 66 }]);
 });
 
@@ -136,6 +137,18 @@ test('lights the host’s chord on the strip', async () => {
   await app.advanceByMs();
 
   expect(getLitCellIndices()).toEqual([3, 5, 7]);
+});
+
+test('lights the chords of a progression that the host’s guide plays', async () => {
+  const app = await renderJoinedJam();
+  const { guide } = app.peer.services.instrument;
+
+  guide.chooseProgression(getProgressions('dorian')[0]);
+  guide.startLoop();
+  await app.advanceByMs(1000);
+
+  // The first chord is im7.
+  expect(getLitCellIndices()).toEqual([0, 2, 4, 6]);
 });
 
 test('gets its own key, scale and tempo back on leaving', async () => {
