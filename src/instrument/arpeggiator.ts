@@ -65,7 +65,7 @@ export function createArpeggiator(context: InstrumentContext): Arpeggiator {
   return {
     startChord(chord, velocity) {
       const wasGridActive = beatGrid.isActive();
-      const releaseGrid = arpeggio?.releaseGrid ?? beatGrid.acquireGrid(0);
+      const releaseGrid = arpeggio?.releaseGrid ?? beatGrid.acquireGrid(0, 'step');
       const timeline = beatGrid.getTimeline();
       const startTimeMs = wasGridActive ? clock.getTimeMs() : timeline.originMs;
       const intervalMs = getFirstStepIntervalMs(timeline, getStepsPerBeat(), startTimeMs);

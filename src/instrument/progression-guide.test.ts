@@ -72,6 +72,20 @@ test('the loop starts on a bar line of a running metronome', () => {
   expect(getOnsetTimesMs()).toEqual([2000, 2000, 2000]);
 });
 
+test('the loop goes on when a jam restarts the count of bars', () => {
+  const { guide, beatGrid, clock, log } = createGuideFixture();
+  beatGrid.acquireGrid(0);
+  clock.advanceByMs(60_000);
+  guide.startLoop();
+  clock.advanceByMs(300);
+
+  beatGrid.setTimeline({ originMs: clock.getTimeMs(), tempoBpm: 120 });
+  clock.advanceByMs(4100);
+
+  const chordEvents = log.events.filter((event) => event.type === 'chord');
+  expect(chordEvents.map(({ chord }) => chord?.degree)).toEqual([2, 5, 1]);
+});
+
 test('a key change ends the sounding chord, and the loop goes on in the new key', () => {
   const { guide, settings, clock, log } = createGuideFixture();
   guide.startLoop();

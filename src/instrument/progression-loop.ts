@@ -41,9 +41,8 @@ export function startProgressionLoop(
 ): ProgressionLoop {
   const { clock, output, settings, beatGrid } = context;
   const releaseGrid = beatGrid.acquireGrid(START_DELAY_MS);
-  const firstBar = Math.round(
-    getBeatAtTime(beatGrid.getTimeline(), clock.getTimeMs()) / BEATS_PER_BAR,
-  );
+  let timeline = beatGrid.getTimeline();
+  let firstBarIndex = Math.round(getBeatAtTime(timeline, clock.getTimeMs()) / BEATS_PER_BAR);
   let chords = initialChords;
   let isStopped = false;
 
@@ -65,7 +64,7 @@ export function startProgressionLoop(
     const stepsPerBeat = arpOn ? STEPS_PER_BEAT[arpRate] : BLOCK_STEPS_PER_BEAT;
 
     function scheduleStep(step: Step, previous: LoopStep | undefined): LoopStep {
-      const barIndex = Math.floor(step.index / (stepsPerBeat * BEATS_PER_BAR)) - firstBar;
+      const barIndex = Math.floor(step.index / (stepsPerBeat * BEATS_PER_BAR)) - firstBarIndex;
       if (barIndex < 0) return { barIndex, noteIds: [] };
 
       const chordIndex = barIndex % chords.length;
@@ -87,10 +86,19 @@ export function startProgressionLoop(
       return { barIndex, noteIds: [arpeggioStep.noteId], arpeggioStep, cancelNotification };
     }
 
-    stepRunner.runSequence({ timeline: beatGrid.getTimeline(), stepsPerBeat, scheduleStep });
+    stepRunner.runSequence({ timeline, stepsPerBeat, scheduleStep });
   }
 
-  const unsubscribeFromGrid = beatGrid.subscribe(scheduleSteps);
+  /** A jam's timeline numbers its bars differently, and the loop keeps its position through that. */
+  function followGrid(): void {
+    const timeMs = clock.getTimeMs();
+    const previousBeat = getBeatAtTime(timeline, timeMs);
+    timeline = beatGrid.getTimeline();
+    firstBarIndex += Math.round((getBeatAtTime(timeline, timeMs) - previousBeat) / BEATS_PER_BAR);
+    scheduleSteps();
+  }
+
+  const unsubscribeFromGrid = beatGrid.subscribe(followGrid);
   scheduleSteps();
 
   return {

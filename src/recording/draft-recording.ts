@@ -1,4 +1,5 @@
 import { proxy } from 'valtio/vanilla';
+import { createEmitter, type Subscribe } from '../base/emitter';
 import type { Clock } from '../timing/clock';
 import type { Recorder } from './capture/recorder';
 import type { Player } from './playback/player';
@@ -19,6 +20,8 @@ export interface DraftRecording {
   state: Readonly<{ draftId: string | null }>;
   /** While enabled, a recording that starts becomes the draft when it stops, replacing the last. */
   setDraftModeEnabled: (isEnabled: boolean) => void;
+  /** Notifies synchronously when a recording has become the draft. */
+  subscribeToDrafts: Subscribe<void>;
   playDraft: () => Promise<void>;
   keepDraft: () => Promise<void>;
   /** Also ends a draft that is still being recorded. */
@@ -28,17 +31,20 @@ export interface DraftRecording {
 export function createDraftRecording(dependencies: DraftDependencies): DraftRecording {
   const { clock, recorder, player, library } = dependencies;
   const state = proxy<{ draftId: string | null }>({ draftId: null });
+  const drafts = createEmitter();
   let draft: Take | null = null;
 
   function setDraft(take: Take | null): void {
     if (draft && player.state.recordingId === draft.id) player.closeRecording();
     draft = take;
     state.draftId = take?.id ?? null;
+    if (take) drafts.emit();
   }
 
   return {
     state,
     setDraftModeEnabled: (isEnabled) => recorder.setDraftHandler(isEnabled ? setDraft : null),
+    subscribeToDrafts: drafts.subscribe,
     async playDraft() {
       if (draft) await player.openRecording(draft.id, buildSequence(clock, draft.events));
     },

@@ -2,6 +2,7 @@ import type { Part } from '../midi/events';
 import type { ChordSpecification } from '../theory/chords';
 import type { Tonality } from '../theory/scales';
 import type { Clock } from '../timing/clock';
+import type { Timed } from './find-index-at-time';
 import { processInSlices } from './process-in-slices';
 import type { RecordedEvent } from './recording';
 import { appendTempoChange, type TempoChange } from './tempo-map';
@@ -101,5 +102,14 @@ export async function buildSequence(
     }
   });
   closeChord(sequence.durationMs);
+  removeTrailingChanges(sequence);
   return sequence;
+}
+
+/** A change made after the last note must not reach the rest of a loop's last bar, or a file. */
+function removeTrailingChanges(sequence: Sequence): void {
+  const isBeforeEnd = ({ timeMs }: Timed): boolean => timeMs === 0 || timeMs < sequence.durationMs;
+  sequence.tempoMap = sequence.tempoMap.filter(isBeforeEnd);
+  sequence.tonalities = sequence.tonalities.filter(isBeforeEnd);
+  sequence.chords = sequence.chords.filter(isBeforeEnd);
 }

@@ -69,8 +69,9 @@ export function createRecordingServices(core: RecordingCore): RecordingServices 
   soundEngine.subscribeToInterruptions(player.pausePlayback);
   platform.subscribeToAppState((appState) => {
     if (appState !== 'background') return;
-    player.pausePlayback();
+    // In this order, because the tour starts to play a draft as soon as it is recorded.
     void recorder.stopRecording();
+    player.pausePlayback();
   });
 
   return {

@@ -34,6 +34,8 @@ const CHANGED_SETTINGS: Settings = {
   guestsFollowHost: false,
 };
 
+const DOMINANT_PAD = { scale: 'major', degree: 5, quality: 'dominant7' } as const;
+
 const waitForWrites = () => new Promise(setImmediate);
 
 function startApp(openDatabase: () => Promise<Database>) {
@@ -123,11 +125,7 @@ test('one invalid stored value becomes its default and the rest are kept', async
 
 test('a chosen quality survives a relaunch, and an invalid one does not affect it', async () => {
   const database = await openMemoryDatabase();
-  (await launchApp(database)).chordQualities.setQuality({
-    scale: 'major',
-    degree: 5,
-    quality: 'dominant7',
-  });
+  (await launchApp(database)).chordQualities.setQuality(DOMINANT_PAD);
   await waitForWrites();
   await database.executeScript("INSERT INTO chordPadStates VALUES ('major', 2, 'augmented')");
 
@@ -149,6 +147,40 @@ test('a change made while the database opens is kept beside the stored values', 
   await app.restored;
 
   expect(app.settings.getSettings()).toMatchObject({ key: 9, tempo: 80 });
+});
+
+test.each([
+  ['opens late', (database: Database) => async () => database],
+  [
+    'opens only at the second attempt',
+    (database: Database) =>
+      jest.fn().mockRejectedValueOnce(new Error('SQLITE_BUSY')).mockResolvedValue(database),
+  ],
+])(
+  'choosing a quality keeps the other stored pads when the database %s',
+  async (_, createOpener) => {
+    const database = await openMemoryDatabase();
+    (await launchApp(database)).chordQualities.setQuality(DOMINANT_PAD);
+    await waitForWrites();
+
+    startApp(createOpener(database)).chordQualities.setQuality({ ...DOMINANT_PAD, degree: 2 });
+
+    const { chordQualities } = await launchApp(database);
+    expect([chordQualities.getQuality('major', 2), chordQualities.getQuality('major', 5)]).toEqual([
+      'dominant7',
+      'dominant7',
+    ]);
+  },
+);
+
+test('a reset of the qualities survives a relaunch', async () => {
+  const database = await openMemoryDatabase();
+  const app = await launchApp(database);
+  app.chordQualities.setQuality(DOMINANT_PAD);
+
+  app.chordQualities.resetQualities('major');
+
+  expect((await launchApp(database)).chordQualities.getQuality('major', 5)).toBe('major');
 });
 
 test('a database that cannot open gives one message, however many changes follow', async () => {

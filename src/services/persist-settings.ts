@@ -1,15 +1,14 @@
 import type { Notifier } from '../notifications/notifier';
-import type { ChordQualityStore } from '../settings/chord-quality-store';
+import type { ChordPadUpdate, ChordQualityStore } from '../settings/chord-quality-store';
 import type { Settings } from '../settings/settings-schema';
 import type { SettingsStore } from '../settings/settings-store';
 import {
   readChordPadStates,
   readSettings,
-  writeChordPadStates,
+  writeChordPadUpdate,
   writeSettings,
 } from '../storage/settings-repository';
 import type { Storage } from '../storage/storage';
-import type { ScaleId } from '../theory/scales';
 
 interface SettingsPersistenceOptions {
   storage: Storage;
@@ -29,7 +28,7 @@ export async function persistSettings({
   notifier,
 }: SettingsPersistenceOptions): Promise<void> {
   let unsavedSettings: Partial<Settings> = {};
-  let unsavedScales = new Set<ScaleId>();
+  let unsavedPads: readonly ChordPadUpdate[] = [];
   let isSaving = false;
   let isFailureReported = false;
 
@@ -43,16 +42,14 @@ export async function persistSettings({
     isSaving = true;
     try {
       // A slider changes faster than SQLite commits, so this repeats until nothing changed meanwhile.
-      while (Object.keys(unsavedSettings).length + unsavedScales.size > 0) {
-        const [savedSettings, savedScales] = [unsavedSettings, unsavedScales];
+      while (Object.keys(unsavedSettings).length + unsavedPads.length > 0) {
+        const [savedSettings, savedPads] = [unsavedSettings, unsavedPads];
         await storage.runTransaction(async (database) => {
           await writeSettings(database, savedSettings);
-          for (const scale of savedScales) {
-            await writeChordPadStates(database, scale, chordQualities.getPadStates(scale));
-          }
+          for (const padUpdate of savedPads) await writeChordPadUpdate(database, padUpdate);
         });
         if (unsavedSettings === savedSettings) unsavedSettings = {};
-        if (unsavedScales === savedScales) unsavedScales = new Set();
+        unsavedPads = unsavedPads.slice(savedPads.length);
       }
       isFailureReported = false;
     } catch {
@@ -69,8 +66,8 @@ export async function persistSettings({
     unsavedSettings = { ...unsavedSettings, ...changes };
     void saveChanges();
   });
-  chordQualities.subscribeToUpdates((scale) => {
-    unsavedScales = new Set([...unsavedScales, scale]);
+  chordQualities.subscribeToUpdates((padUpdates) => {
+    unsavedPads = [...unsavedPads, ...padUpdates];
     void saveChanges();
   });
 
@@ -80,10 +77,7 @@ export async function persistSettings({
       const storedPadStates = await readChordPadStates(database);
       // What the user changed while the database was opening is newer than what it holds.
       settings.restoreSettings({ ...storedSettings, ...unsavedSettings });
-      chordQualities.restorePadStates([
-        ...storedPadStates.filter((pad) => !unsavedScales.has(pad.scale)),
-        ...[...unsavedScales].flatMap(chordQualities.getPadStates),
-      ]);
+      chordQualities.restorePadStates([...storedPadStates, ...unsavedPads]);
     });
   } catch {
     reportFailure(

@@ -1,4 +1,4 @@
-import { proxy, subscribe } from 'valtio/vanilla';
+import { proxy } from 'valtio/vanilla';
 import type { PerformanceEvent } from '../midi/events';
 import type { DraftRecording } from '../recording/draft-recording';
 import { hasSettingChanged } from '../settings/settings-store';
@@ -21,7 +21,7 @@ export interface TourState {
   isStepDone: boolean;
 }
 
-/** The tour is shown whenever the `tourCompleted` setting is false. */
+/** Once the settings are restored, the tour is shown whenever `tourCompleted` is false. */
 export interface Tour {
   /** A valtio proxy. */
   state: Readonly<TourState>;
@@ -32,7 +32,7 @@ export interface Tour {
 }
 
 export function createTour(
-  { platform, settings, scheduler }: CoreServices,
+  { platform, settings, settingsRestored, scheduler }: CoreServices,
   draft: DraftRecording,
 ): Tour {
   const state = proxy<TourState>({ step: null, isStepDone: false });
@@ -90,15 +90,17 @@ export function createTour(
     state.isStepDone = true;
     cancelAdvance = platform.clock.startTimeout(advanceStep, ADVANCE_DELAY_MS);
   });
-  subscribe(draft.state, () => {
-    if (draft.state.draftId === null) return;
+  draft.subscribeToDrafts(() => {
     showStep('record');
     void draft.playDraft();
   });
-  settings.subscribe((change) => {
-    if (hasSettingChanged(change, ['tourCompleted'])) applySettings();
+  // Before the restore, `tourCompleted` is its default, which would make any recording a draft.
+  void settingsRestored.then(() => {
+    settings.subscribe((change) => {
+      if (hasSettingChanged(change, ['tourCompleted'])) applySettings();
+    });
+    applySettings();
   });
-  applySettings();
 
   return { state, advanceStep, finishTour };
 }

@@ -1,6 +1,6 @@
 import { createEmitter, type Subscribe } from '../base/emitter';
 import { getDiatonicQuality, type ChordQualityId } from '../theory/chord-qualities';
-import type { Degree, ScaleId } from '../theory/scales';
+import { DEGREES, type Degree, type ScaleId } from '../theory/scales';
 
 /** A quality that the user chose for one pad of one scale, in every key. */
 export interface ChordPadState {
@@ -9,47 +9,52 @@ export interface ChordPadState {
   quality: ChordQualityId;
 }
 
+/** A change of one pad. A `null` quality restores its diatonic triad. */
+export interface ChordPadUpdate extends Omit<ChordPadState, 'quality'> {
+  quality: ChordQualityId | null;
+}
+
 export interface ChordQualityStore {
   /** The chosen quality, or else the diatonic triad. */
   getQuality: (scale: ScaleId, degree: Degree) => ChordQualityId;
-  getPadStates: (scale: ScaleId) => ChordPadState[];
   setQuality: (padState: ChordPadState) => void;
   resetQualities: (scale: ScaleId) => void;
-  /** Applies values read from storage, without having them saved. */
-  restorePadStates: (padStates: readonly ChordPadState[]) => void;
+  /** Applies values read from storage, in order, without having them saved. */
+  restorePadStates: (padUpdates: readonly ChordPadUpdate[]) => void;
   subscribe: Subscribe<void>;
-  /** Notifies of the scale whose qualities the user changed. */
-  subscribeToUpdates: Subscribe<ScaleId>;
+  /** Notifies of the pads that the user changed. */
+  subscribeToUpdates: Subscribe<readonly ChordPadUpdate[]>;
 }
 
 export function createChordQualityStore(): ChordQualityStore {
   const changes = createEmitter();
-  const updates = createEmitter<ScaleId>();
-  let padStates: readonly ChordPadState[] = [];
+  const updates = createEmitter<readonly ChordPadUpdate[]>();
+  const qualitiesByPad = new Map<string, ChordQualityId | null>();
 
-  function setPadStates(nextPadStates: readonly ChordPadState[]): void {
-    padStates = nextPadStates;
+  function applyUpdates(padUpdates: readonly ChordPadUpdate[]): void {
+    for (const { scale, degree, quality } of padUpdates) {
+      qualitiesByPad.set(getPadKey(scale, degree), quality);
+    }
     changes.emit();
+  }
+
+  function updatePads(padUpdates: readonly ChordPadUpdate[]): void {
+    applyUpdates(padUpdates);
+    updates.emit(padUpdates);
   }
 
   return {
     getQuality: (scale, degree) =>
-      padStates.find((pad) => pad.scale === scale && pad.degree === degree)?.quality ??
-      getDiatonicQuality(scale, degree),
-    getPadStates: (scale) => padStates.filter((pad) => pad.scale === scale),
-    setQuality(padState) {
-      const otherPads = padStates.filter(
-        (pad) => pad.scale !== padState.scale || pad.degree !== padState.degree,
-      );
-      setPadStates([...otherPads, padState]);
-      updates.emit(padState.scale);
-    },
-    resetQualities(scale) {
-      setPadStates(padStates.filter((pad) => pad.scale !== scale));
-      updates.emit(scale);
-    },
-    restorePadStates: setPadStates,
+      qualitiesByPad.get(getPadKey(scale, degree)) ?? getDiatonicQuality(scale, degree),
+    setQuality: (padState) => updatePads([padState]),
+    resetQualities: (scale) =>
+      updatePads(DEGREES.map((degree) => ({ scale, degree, quality: null }))),
+    restorePadStates: applyUpdates,
     subscribe: changes.subscribe,
     subscribeToUpdates: updates.subscribe,
   };
+}
+
+function getPadKey(scale: ScaleId, degree: Degree): string {
+  return `${scale} ${degree}`;
 }

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import type { ChordPadState } from '../settings/chord-quality-store';
+import type { ChordPadState, ChordPadUpdate } from '../settings/chord-quality-store';
 import { parseSettings, type Settings } from '../settings/settings-schema';
 import { CHORD_QUALITY_IDS } from '../theory/chord-qualities';
-import { DEGREES, SCALE_IDS, type ScaleId } from '../theory/scales';
+import { DEGREES, SCALE_IDS } from '../theory/scales';
 import type { Database } from './database';
 
 const chordPadStateSchema = v.object({
@@ -32,15 +32,18 @@ export async function readChordPadStates(database: Database): Promise<ChordPadSt
   return rows.filter((row) => v.is(chordPadStateSchema, row));
 }
 
-export async function writeChordPadStates(
+export async function writeChordPadUpdate(
   database: Database,
-  scale: ScaleId,
-  padStates: readonly ChordPadState[],
+  { scale, degree, quality }: ChordPadUpdate,
 ): Promise<void> {
-  await database.executeQuery('DELETE FROM chordPadStates WHERE scale = ?', [scale]);
-  for (const { degree, quality } of padStates) {
+  if (quality === null) {
+    await database.executeQuery('DELETE FROM chordPadStates WHERE scale = ? AND degree = ?', [
+      scale,
+      degree,
+    ]);
+  } else {
     await database.executeQuery(
-      'INSERT INTO chordPadStates (scale, degree, quality) VALUES (?, ?, ?)',
+      'INSERT OR REPLACE INTO chordPadStates (scale, degree, quality) VALUES (?, ?, ?)',
       [scale, degree, quality],
     );
   }

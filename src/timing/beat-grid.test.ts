@@ -24,6 +24,18 @@ test('the grid is active until its last user releases it', () => {
   expect([isActiveWithOneUser, grid.isActive()]).toEqual([true, false]);
 });
 
+test('subscribers learn when a grid of steps gains and loses its bars', () => {
+  const grid = createBeatGrid(createFakeClock(), 120);
+  const hasBarsValues: boolean[] = [];
+  grid.subscribe(() => hasBarsValues.push(grid.hasBars()));
+
+  grid.acquireGrid(0, 'step');
+  const releaseBars = grid.acquireGrid(0, 'bar');
+  releaseBars();
+
+  expect(hasBarsValues).toEqual([false, true, false]);
+});
+
 test('a tempo change keeps the beat position', () => {
   const clock = createFakeClock();
   const grid = createBeatGrid(clock, 120);

@@ -9,6 +9,9 @@ export interface BeatTimeline {
   tempoBpm: number;
 }
 
+/** What a holder of the grid lets the player hear. An arpeggio has steps, but no bars. */
+type GridUnit = 'bar' | 'step';
+
 /** The beat that the metronome, the arpeggiator, a loop and a jam share. */
 export interface BeatGrid {
   getTimeline: () => BeatTimeline;
@@ -19,9 +22,11 @@ export interface BeatGrid {
    * Makes the grid active until the returned function is called. On an inactive grid, beat 0
    * moves to `startDelayMs` from now; an active grid keeps its beat.
    */
-  acquireGrid: (startDelayMs: number) => () => void;
+  acquireGrid: (startDelayMs: number, unit?: GridUnit) => () => void;
   isActive: () => boolean;
-  /** Notifies of a new timeline and of a change of `isActive`. */
+  /** Whether a holder's `unit` is `bar`, the default. */
+  hasBars: () => boolean;
+  /** Notifies of a new timeline and of a change of `isActive` or `hasBars`. */
   subscribe: Subscribe<void>;
 }
 
@@ -58,12 +63,21 @@ export function changeTempo(
 
 export function createBeatGrid(clock: Clock, initialTempoBpm: number): BeatGrid {
   const changes = createEmitter();
-  const leases = new Set<symbol>();
+  const leases = new Map<symbol, GridUnit>();
   let timeline: BeatTimeline = { originMs: clock.getTimeMs(), tempoBpm: initialTempoBpm };
 
   function setTimeline(nextTimeline: BeatTimeline): void {
     timeline = nextTimeline;
     changes.emit();
+  }
+
+  function hasBars(): boolean {
+    return [...leases.values()].includes('bar');
+  }
+
+  function releaseLease(lease: symbol): void {
+    const hadBars = hasBars();
+    if (leases.delete(lease) && (leases.size === 0 || hasBars() !== hadBars)) changes.emit();
   }
 
   return {
@@ -73,17 +87,19 @@ export function createBeatGrid(clock: Clock, initialTempoBpm: number): BeatGrid 
       if (tempoBpm === timeline.tempoBpm) return;
       setTimeline(changeTempo(timeline, tempoBpm, clock.getTimeMs()));
     },
-    acquireGrid(startDelayMs) {
+    acquireGrid(startDelayMs, unit = 'bar') {
       const lease = Symbol();
-      leases.add(lease);
+      const hadBars = hasBars();
+      leases.set(lease, unit);
       if (leases.size === 1) {
         setTimeline({ originMs: clock.getTimeMs() + startDelayMs, tempoBpm: timeline.tempoBpm });
+      } else if (hasBars() !== hadBars) {
+        changes.emit();
       }
-      return () => {
-        if (leases.delete(lease) && leases.size === 0) changes.emit();
-      };
+      return () => releaseLease(lease);
     },
     isActive: () => leases.size > 0,
+    hasBars,
     subscribe: changes.subscribe,
   };
 }

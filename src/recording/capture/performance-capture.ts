@@ -28,16 +28,14 @@ export function createPerformanceCapture(dependencies: CaptureDependencies): Per
   const performanceState = createPerformanceState();
 
   function createContextEvent(): ContextEvent {
-    const { key, scale, tempo, arpOn, metronomeOn } = settings.getSettings();
-    // A play-along loop or a jam gives the player a beat to follow, as the metronome does.
-    const isBeatAudible = metronomeOn || settings.state.overrideSource !== null;
+    const { key, scale, tempo, arpOn } = settings.getSettings();
     return {
       type: 'context',
       timeMs: clock.getTimeMs(),
       tonality: { key, scale },
       tempoBpm: tempo,
       isArpeggiatorOn: arpOn,
-      barTimeline: isBeatAudible && beatGrid.isActive() ? beatGrid.getTimeline() : null,
+      barTimeline: beatGrid.hasBars() ? beatGrid.getTimeline() : null,
     };
   }
 

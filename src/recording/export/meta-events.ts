@@ -45,14 +45,13 @@ export function createConductorEvents(sequence: Sequence, name: string): Iterabl
   return streams.reduce(mergeByTick);
 }
 
-/** Leaves out the changes made after the last note, and all but the last of those at one time. */
+/** Of several changes at one time, only the last is converted. */
 function* convertChanges<Change extends Timed>(
   sequence: Sequence,
   changes: readonly Change[],
   createEvent: (change: Change) => MidiEvent,
 ): Generator<TickedEvent> {
   for (const [index, change] of changes.entries()) {
-    if (change.timeMs >= Math.max(sequence.durationMs, 1)) return;
     if (changes[index + 1]?.timeMs === change.timeMs) continue;
     yield { tick: convertTimeToTick(sequence.tempoMap, change.timeMs), event: createEvent(change) };
   }

@@ -24,6 +24,21 @@ test('takes the recording’s key, scale and tempo', async () => {
   expect(app.settings.getSettings()).toMatchObject(RECORDED_SETTINGS);
 });
 
+test('ignores a change of key and tempo made after the last note', async () => {
+  const app = await createRecordingFixture();
+  app.settings.updateSettings(RECORDED_SETTINGS);
+  await app.record(() => {
+    app.playNotes([63], 1200);
+    app.settings.updateSettings(USER_SETTINGS);
+  });
+  await app.playLatestRecording();
+
+  app.player.beginPlayAlong();
+  app.clock.advanceByMs(1500);
+
+  expect(app.settings.getSettings()).toMatchObject(RECORDED_SETTINGS);
+});
+
 test('lights each chord in turn, also after the loop repeats', async () => {
   const app = await startPlayingAlong();
   app.clock.advanceByMs(600);

@@ -139,6 +139,16 @@ describe('playback', () => {
     expect(app.playback.getPlayedNotes()).toEqual([60]);
   });
 
+  test('does not report the failure of a recording that was closed while it loaded', async () => {
+    const app = await createRecordingFixture();
+    const opening = app.player.openRecording('deleted', app.library.loadSequence('deleted'));
+
+    app.player.closeRecording();
+    await opening;
+
+    expect(app.getMessages()).toEqual([]);
+  });
+
   test('reports a recording that cannot be read', async () => {
     const app = await createRecordingFixture();
     await app.record(() => app.playNotes([60]));
@@ -170,6 +180,19 @@ describe('looping', () => {
       note === 60 ? [timeMs] : [],
     );
     expect(firstNoteTimes).toEqual([0, expectedPeriodMs, 2 * expectedPeriodMs]);
+  });
+
+  test('ignores a tempo change made after the last note', async () => {
+    const app = await createRecordingFixture();
+    await app.record(() => {
+      app.playNotes([60], 1000);
+      app.settings.updateSettings({ tempo: 40 });
+    });
+    await app.playLatestRecording();
+
+    app.player.setLooping(true);
+
+    expect(app.player.state.lengthMs).toBe(2000);
   });
 
   test('counts bars through a tempo change', async () => {

@@ -111,7 +111,8 @@ export function createPlayer(dependencies: PlayerDependencies): Player {
         setLooping(false);
         playFrom(sequence, 0);
       } catch {
-        if (requestNumber === openRequestCount) closeRecording();
+        if (requestNumber !== openRequestCount) return;
+        closeRecording();
         notifier.showNotification({
           kind: 'error',
           message: 'Couldn’t open the recording.',

@@ -1,0 +1,106 @@
+import fc from 'fast-check';
+import type { Instrument } from '../../src/instrument/instrument';
+import type { SettingsStore } from '../../src/settings/settings-store';
+import { ARPEGGIO_PATTERNS, ARPEGGIO_RATES } from '../../src/theory/arpeggio-patterns';
+import { CHORD_QUALITY_IDS } from '../../src/theory/chord-qualities';
+import { getProgressions } from '../../src/theory/progressions';
+import { DEGREES, SCALE_IDS } from '../../src/theory/scales';
+import { VOICINGS } from '../../src/theory/voicing';
+import type { FakeClock } from './fake-clock';
+
+type InstrumentTarget = Instrument & { settings: SettingsStore; clock: FakeClock };
+
+const INPUT_IDS = ['a', 'b', 'c', 'd'];
+
+const inputId = fc.constantFrom(...INPUT_IDS);
+const degree = fc.constantFrom(...DEGREES);
+const settingsChange = fc.oneof(
+  fc.record({ key: fc.nat(11) }),
+  fc.record({ scale: fc.constantFrom(...SCALE_IDS) }),
+  fc.record({ octave: fc.integer({ min: 1, max: 6 }) }),
+  fc.record({ tempo: fc.integer({ min: 40, max: 240 }) }),
+  fc.record({ arpOn: fc.boolean() }),
+  fc.record({
+    arpPattern: fc.constantFrom(...ARPEGGIO_PATTERNS),
+    arpRate: fc.constantFrom(...ARPEGGIO_RATES),
+  }),
+  fc.record({ inversion: fc.nat(3), voicing: fc.constantFrom(...VOICINGS) }),
+  fc.record({ smoothChordsOn: fc.boolean(), instrumentPreset: fc.nat(127) }),
+  fc.record({ stripOctaveCount: fc.constantFrom(1, 2) }),
+);
+
+/** An action that prints its name and arguments in a counterexample. */
+export function defineAction<Target, Args extends unknown[]>(
+  name: string,
+  args: fc.Arbitrary<Args>,
+  perform: (target: Target, ...args: Args) => unknown,
+) {
+  return args.map((values) => ({
+    perform: (target: Target) => perform(target, ...values),
+    toString: () => `${name}(${JSON.stringify(values)})`,
+  }));
+}
+
+function defineInstrumentAction<Args extends unknown[]>(
+  name: string,
+  args: fc.Arbitrary<Args>,
+  perform: (target: InstrumentTarget, ...args: Args) => void,
+) {
+  return defineAction(name, args, perform);
+}
+
+/** Any one thing that a player does on Play or in Setup, or the passing of time. */
+export const INSTRUMENT_ACTIONS = fc.oneof(
+  defineInstrumentAction(
+    'pressCell',
+    fc.tuple(inputId, fc.nat(16), fc.nat(127)),
+    ({ strip }, id, cellIndex, modulation) => strip.pressCell(id, { cellIndex, modulation }, 100),
+  ),
+  defineInstrumentAction(
+    'moveToCell',
+    fc.tuple(inputId, fc.nat(14), fc.nat(127)),
+    ({ strip }, id, cellIndex, modulation) => strip.moveInput(id, { cellIndex, modulation }),
+  ),
+  defineInstrumentAction('pressPad', fc.tuple(inputId, degree), ({ chordPads }, ...args) =>
+    chordPads.pressPad(...args, 100),
+  ),
+  defineInstrumentAction('moveToPad', fc.tuple(inputId, degree), ({ chordPads }, ...args) =>
+    chordPads.moveInput(...args),
+  ),
+  defineInstrumentAction('releaseInput', fc.tuple(inputId), (fixture, id) =>
+    fixture.releaseInput(id),
+  ),
+  defineInstrumentAction('cancelInput', fc.tuple(inputId), (fixture, id) =>
+    fixture.cancelInput(id),
+  ),
+  defineInstrumentAction('updateSettings', fc.tuple(settingsChange), ({ settings }, changes) =>
+    settings.updateSettings(changes),
+  ),
+  defineInstrumentAction(
+    'chooseQuality',
+    fc.tuple(degree, fc.constantFrom(...CHORD_QUALITY_IDS)),
+    ({ padChords }, ...args) => padChords.chooseQuality(...args),
+  ),
+  defineInstrumentAction('setLatchEnabled', fc.tuple(fc.boolean()), ({ chordPads }, isEnabled) =>
+    chordPads.setLatchEnabled(isEnabled),
+  ),
+  defineInstrumentAction('chooseProgression', fc.tuple(fc.nat(8)), ({ guide, settings }, index) =>
+    guide.chooseProgression(getProgressions(settings.getSettings().scale)[index] ?? null),
+  ),
+  defineInstrumentAction('setLooping', fc.tuple(fc.boolean()), ({ guide }, isLooping) =>
+    isLooping ? guide.startLoop() : guide.stopLoop(),
+  ),
+  defineInstrumentAction('advanceByMs', fc.tuple(fc.nat(1500)), ({ clock }, durationMs) =>
+    clock.advanceByMs(durationMs),
+  ),
+  defineInstrumentAction('blockForMs', fc.tuple(fc.nat(800)), ({ clock }, durationMs) =>
+    clock.blockForMs(durationMs),
+  ),
+);
+
+/** What a player does to stop: lift every finger, and turn Hold and the loop off. */
+export function stopPlaying({ releaseInput, chordPads, guide }: InstrumentTarget) {
+  INPUT_IDS.forEach(releaseInput);
+  chordPads.setLatchEnabled(false);
+  guide.stopLoop();
+}
