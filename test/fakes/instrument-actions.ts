@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { Instrument } from '../../src/instrument/instrument';
 import type { SettingsStore } from '../../src/settings/settings-store';
 import { ARPEGGIO_PATTERNS, ARPEGGIO_RATES } from '../../src/theory/arpeggio-patterns';

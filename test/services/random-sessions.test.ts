@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { Instrument } from '../../src/instrument/instrument';
 import { createRecordingRepository } from '../../src/storage/recording-repository';
 import { getProgressions } from '../../src/theory/progressions';
