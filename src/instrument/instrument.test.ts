@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { INSTRUMENT_ACTIONS, stopPlaying } from '../../test/fakes/instrument-actions';
 import { createInstrumentFixture } from '../../test/fakes/instrument-fixture';
 

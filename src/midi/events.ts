@@ -6,6 +6,7 @@ export type Part = (typeof PARTS)[number];
 export const MAX_MIDI_VALUE = 127;
 export const DEFAULT_VELOCITY = 100;
 export const MODULATION_CONTROLLER = 1;
+export const ALL_NOTES_OFF_CONTROLLER = 123;
 
 /** This device's instrument. Jam guests have channels 1..8. */
 export const LOCAL_CHANNEL = 0;

@@ -5,6 +5,8 @@ export interface Notification {
   /** Shown to the user, as is `detail`. */
   message: string;
   detail?: string;
+  /** The error behind the message. It is logged, and never shown. */
+  cause?: unknown;
 }
 
 export interface Notifier {
@@ -22,6 +24,7 @@ export function createNotificationQueue(): NotificationQueue {
 
   return {
     showNotification(notification) {
+      if (notification.cause) console.warn(notification.message, notification.cause);
       if (currentListener) currentListener(notification);
       else pendingNotifications.push(notification);
     },

@@ -1,5 +1,5 @@
 import { createFakeClock } from '../../test/fakes/fake-clock';
-import { flushPromises } from '../../test/fakes/recording-fixture';
+import { flushPromises } from '../../test/fakes/flush-promises';
 import { processInSlices } from './process-in-slices';
 
 test('lets timers run between slices, and still processes every item in order', async () => {

@@ -1,4 +1,7 @@
-import { createRecordingFixture, flushPromises } from '../../test/fakes/recording-fixture';
+import { flushPromises } from '../../test/fakes/flush-promises';
+import { createRecordingFixture } from '../../test/fakes/recording-fixture';
+
+beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
 
 async function createAppWithSketch() {
   const app = await createRecordingFixture();

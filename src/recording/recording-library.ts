@@ -61,7 +61,9 @@ export function createRecordingLibrary(dependencies: LibraryDependencies): Recor
   function addToList(list: 'recordings' | 'unsavedRecordings', summary: RecordingSummary): void {
     removeFromLists(summary.id);
     const summaries = [summary, ...state[list]];
-    state[list] = ref(summaries.sort((a, b) => b.createdAtEpochMs - a.createdAtEpochMs));
+    state[list] = ref(
+      summaries.sort((first, second) => second.createdAtEpochMs - first.createdAtEpochMs),
+    );
   }
 
   async function storeTake(take: Take, describeSuccess: (name: string) => string): Promise<void> {
@@ -72,13 +74,14 @@ export function createRecordingLibrary(dependencies: LibraryDependencies): Recor
       const name = await repository.completeRecording(summary);
       addToList('recordings', { ...summary, name });
       notifier.showNotification({ kind: 'success', message: describeSuccess(name) });
-    } catch {
+    } catch (cause) {
       addToList('unsavedRecordings', await summarizeTake(clock, take));
       unsavedTakes.set(take.id, take);
       notifier.showNotification({
         kind: 'error',
         message: 'Couldn’t save the recording.',
         detail: 'Storage may be full. Try again or export it from Recordings.',
+        cause,
       });
     }
   }
@@ -102,7 +105,8 @@ export function createRecordingLibrary(dependencies: LibraryDependencies): Recor
       try {
         state.recordings = ref(await repository.listRecordings());
         state.status = 'ready';
-      } catch {
+      } catch (cause) {
+        console.warn('Listing the recordings failed', cause);
         state.status = 'failed';
       }
     },
@@ -121,7 +125,8 @@ export function createRecordingLibrary(dependencies: LibraryDependencies): Recor
       if (!result.isValid) return result.message;
       try {
         await repository.renameRecording(recordingId, result.name);
-      } catch {
+      } catch (cause) {
+        console.warn(`Renaming recording ${recordingId} failed`, cause);
         return 'Couldn’t save the name. Storage may be full.';
       }
       state.recordings = ref(
@@ -138,11 +143,12 @@ export function createRecordingLibrary(dependencies: LibraryDependencies): Recor
         if (hasStoredRows) await repository.deleteRecording(recordingId);
         removeFromLists(recordingId);
         deletions.emit(recordingId);
-      } catch {
+      } catch (cause) {
         notifier.showNotification({
           kind: 'error',
           message: 'Couldn’t delete the recording.',
           detail: 'Free up some storage and try again.',
+          cause,
         });
       }
     },

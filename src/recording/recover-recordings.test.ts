@@ -1,8 +1,5 @@
-import {
-  createRecordingFixture,
-  flushPromises,
-  type RecordingFixture,
-} from '../../test/fakes/recording-fixture';
+import { flushPromises } from '../../test/fakes/flush-promises';
+import { createRecordingFixture, type RecordingFixture } from '../../test/fakes/recording-fixture';
 
 async function recordUntilCrash(): Promise<RecordingFixture> {
   const app = await createRecordingFixture();

@@ -22,11 +22,12 @@ export async function recoverRecordings(dependencies: RecoveryDependencies): Pro
   for (const recording of recordings) {
     try {
       await recoverRecording(dependencies, recording);
-    } catch {
+    } catch (cause) {
       dependencies.notifier.showNotification({
         kind: 'error',
         message: 'Couldn’t restore an interrupted recording.',
         detail: 'The app will try again the next time it opens.',
+        cause,
       });
     }
   }

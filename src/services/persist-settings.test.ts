@@ -1,3 +1,4 @@
+import { flushPromises } from '../../test/fakes/flush-promises';
 import { openMemoryDatabase } from '../../test/fakes/memory-database';
 import type { Notification } from '../notifications/notifier';
 import { createChordQualityStore } from '../settings/chord-quality-store';
@@ -36,8 +37,6 @@ const CHANGED_SETTINGS: Settings = {
 
 const DOMINANT_PAD = { scale: 'major', degree: 5, quality: 'dominant7' } as const;
 
-const waitForWrites = () => new Promise(setImmediate);
-
 function startApp(openDatabase: () => Promise<Database>) {
   const notifications: Notification[] = [];
   const settings = createSettingsStore();
@@ -55,7 +54,7 @@ function startApp(openDatabase: () => Promise<Database>) {
 }
 
 async function launchApp(database: Database) {
-  await waitForWrites();
+  await flushPromises();
   const app = startApp(async () => database);
   await app.restored;
   return app;
@@ -114,7 +113,7 @@ test('an override is not saved', async () => {
 test('one invalid stored value becomes its default and the rest are kept', async () => {
   const database = await openMemoryDatabase();
   (await launchApp(database)).settings.updateSettings(CHANGED_SETTINGS);
-  await waitForWrites();
+  await flushPromises();
   await database.executeScript("UPDATE settings SET tempo = 'fast'");
 
   expect((await launchApp(database)).settings.getSettings()).toEqual({
@@ -126,7 +125,7 @@ test('one invalid stored value becomes its default and the rest are kept', async
 test('a chosen quality survives a relaunch, and an invalid one does not affect it', async () => {
   const database = await openMemoryDatabase();
   (await launchApp(database)).chordQualities.setQuality(DOMINANT_PAD);
-  await waitForWrites();
+  await flushPromises();
   await database.executeScript("INSERT INTO chordPadStates VALUES ('major', 2, 'augmented')");
 
   const { chordQualities } = await launchApp(database);
@@ -140,7 +139,7 @@ test('a chosen quality survives a relaunch, and an invalid one does not affect i
 test('a change made while the database opens is kept beside the stored values', async () => {
   const database = await openMemoryDatabase();
   (await launchApp(database)).settings.updateSettings({ key: 5, tempo: 80 });
-  await waitForWrites();
+  await flushPromises();
 
   const app = startApp(async () => database);
   app.settings.updateSettings({ key: 9 });
@@ -161,7 +160,7 @@ test.each([
   async (_, createOpener) => {
     const database = await openMemoryDatabase();
     (await launchApp(database)).chordQualities.setQuality(DOMINANT_PAD);
-    await waitForWrites();
+    await flushPromises();
 
     startApp(createOpener(database)).chordQualities.setQuality({ ...DOMINANT_PAD, degree: 2 });
 
@@ -188,7 +187,7 @@ test('a database that cannot open gives one message, however many changes follow
   await app.restored;
 
   app.settings.updateSettings({ key: 5 });
-  await waitForWrites();
+  await flushPromises();
 
   expect(app.notifications.map(({ message }) => message)).toEqual([
     expect.stringContaining('couldn’t be opened'),
@@ -200,7 +199,7 @@ test('a failed save is reported, and written with the next change', async () => 
   const app = await launchApp(database);
   await database.executeScript('PRAGMA query_only = ON');
   app.settings.updateSettings({ key: 5 });
-  await waitForWrites();
+  await flushPromises();
   await database.executeScript('PRAGMA query_only = OFF');
 
   app.settings.updateSettings({ tempo: 80 });

@@ -32,8 +32,8 @@ export async function persistSettings({
   let isSaving = false;
   let isFailureReported = false;
 
-  function reportFailure(message: string, detail: string): void {
-    if (!isFailureReported) notifier.showNotification({ kind: 'error', message, detail });
+  function reportFailure(message: string, detail: string, cause: unknown): void {
+    if (!isFailureReported) notifier.showNotification({ kind: 'error', message, detail, cause });
     isFailureReported = true;
   }
 
@@ -52,10 +52,11 @@ export async function persistSettings({
         unsavedPads = unsavedPads.slice(savedPads.length);
       }
       isFailureReported = false;
-    } catch {
+    } catch (cause) {
       reportFailure(
         'Your settings couldn’t be saved.',
         'They last until you close the app. Check that there is free space.',
+        cause,
       );
     } finally {
       isSaving = false;
@@ -79,10 +80,11 @@ export async function persistSettings({
       settings.restoreSettings({ ...storedSettings, ...unsavedSettings });
       chordQualities.restorePadStates([...storedPadStates, ...unsavedPads]);
     });
-  } catch {
+  } catch (cause) {
     reportFailure(
       'Your saved settings and recordings couldn’t be opened.',
       'Nothing was deleted, and you can still play.',
+      cause,
     );
   }
 }

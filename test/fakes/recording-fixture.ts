@@ -14,26 +14,14 @@ import { createStorage } from '../../src/storage/storage';
 import type { ChordSpecification } from '../../src/theory/chords';
 import { createBeatGrid } from '../../src/timing/beat-grid';
 import { createScheduler } from '../../src/timing/scheduler';
+import { createSpecification } from './chord-fixtures';
 import { createEventLog, SILENT_OUTPUT } from './event-log';
 import { createFakeClock } from './fake-clock';
 import { openMemoryDatabase } from './memory-database';
 
-export const TONIC_CHORD: ChordSpecification = {
-  key: 0,
-  scale: 'major',
-  degree: 1,
-  quality: 'major',
-  octave: 4,
-  inversion: 0,
-  voicing: 'close',
-};
+export const TONIC_CHORD = createSpecification();
 
 export type RecordingFixture = Awaited<ReturnType<typeof createRecordingFixture>>;
-
-/** Lets every promise that waits only for the in-memory database settle. */
-export function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setImmediate(resolve));
-}
 
 /** The recording services in virtual time, on real SQLite, with a log in place of the sampler. */
 export async function createRecordingFixture(databaseFile?: Uint8Array) {

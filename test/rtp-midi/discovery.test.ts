@@ -1,17 +1,18 @@
-import { COMPUTER_ADDRESS, createSenderFixture, flushPromises, PHONE } from './sender-fixture';
+import { flushPromises } from '../fakes/flush-promises';
+import { COMPUTER_ADDRESS, createSenderFixture, PHONE } from './sender-fixture';
 import { startSimulatedComputer } from './simulated-computer';
 
 /** Returns a function that gives the phone's services as the computer sees them. */
 function browseFromComputer({ clock, computerDevice }) {
   let services = [];
-  computerDevice.discovery.browseServices('apple-midi', (list) => (services = list), fail);
+  computerDevice.discovery.browseServices('apple-midi', (list) => (services = list), throwError);
   return () => {
     clock.advanceByMs(0);
     return services.filter(({ addresses }) => addresses.includes(PHONE.address));
   };
 }
 
-function fail(error) {
+function throwError(error) {
   throw error;
 }
 

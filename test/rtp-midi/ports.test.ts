@@ -1,4 +1,5 @@
-import { createConnectedFixture, createSenderFixture, flushPromises } from './sender-fixture';
+import { flushPromises } from '../fakes/flush-promises';
+import { createConnectedFixture, createSenderFixture } from './sender-fixture';
 
 const IGNORED_HANDLERS = { onDatagram() {}, onError() {} };
 

@@ -3,6 +3,7 @@ import { createSettingsStore } from '../../src/settings/settings-store';
 import { createScheduler } from '../../src/timing/scheduler';
 import { SILENT_OUTPUT } from '../fakes/event-log';
 import { createFakeClock } from '../fakes/fake-clock';
+import { flushPromises } from '../fakes/flush-promises';
 import { createMemoryNetwork, type MemoryDevice } from '../fakes/memory-network';
 import { createSeededRandom } from '../fakes/seeded-random';
 import { createPlayer } from './player';
@@ -16,10 +17,6 @@ interface FixtureOptions {
   computer?: Partial<SimulatedComputerOptions>;
   /** Runs before the sender starts. */
   preparePhone?: (phone: MemoryDevice) => unknown;
-}
-
-export function flushPromises() {
-  return new Promise((resolve) => setImmediate(resolve));
 }
 
 /** A phone named "Blue Fox" that is waiting, and a computer named "Studio". A datagram takes 1 ms. */

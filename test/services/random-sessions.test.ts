@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 import type { Instrument } from '../../src/instrument/instrument';
 import { createRecordingRepository } from '../../src/storage/recording-repository';
 import { getProgressions } from '../../src/theory/progressions';
+import { flushPromises } from '../fakes/flush-promises';
 import { defineAction, INSTRUMENT_ACTIONS, stopPlaying } from '../fakes/instrument-actions';
-import { flushPromises } from '../fakes/recording-fixture';
 import { createServicesFixture, type ServicesFixture } from './services-fixture';
 
 const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 40 };

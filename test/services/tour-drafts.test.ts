@@ -1,4 +1,4 @@
-import { flushPromises } from '../fakes/recording-fixture';
+import { flushPromises } from '../fakes/flush-promises';
 import { createServicesFixture, launchServices, type ServicesFixture } from './services-fixture';
 
 function getRecordingNames({ recordings }: ServicesFixture) {

@@ -1,5 +1,11 @@
 import { getElement } from '../../base/get-element';
-import { createNoteId, MODULATION_CONTROLLER, PARTS, type NoteAttack } from '../../midi/events';
+import {
+  ALL_NOTES_OFF_CONTROLLER,
+  createNoteId,
+  MODULATION_CONTROLLER,
+  PARTS,
+  type NoteAttack,
+} from '../../midi/events';
 import type { NoteOutput } from '../../midi/note-output';
 import type { Clock } from '../../timing/clock';
 import type { ActiveNoteEntry, GuestMessage, ScheduledNoteEntry } from './jam-message';
@@ -7,7 +13,6 @@ import { MAX_ACTIVE_NOTE_COUNT, MAX_NOTE_DURATION_MS } from './protocol-constant
 import { createRateLimiter } from './rate-limiter';
 
 const ALL_SOUND_OFF_CONTROLLER = 120;
-const ALL_NOTES_OFF_CONTROLLER = 123;
 /** Bounds the voices that one guest can make the sampler build. */
 const NOTE_ON_RATE_LIMIT = { maxCount: 60, windowMs: 200 };
 /** A start time further ahead comes from a wrong clock offset, so the note plays on arrival. */

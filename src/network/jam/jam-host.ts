@@ -7,6 +7,7 @@ import type { Clock } from '../../timing/clock';
 import type { Scheduler } from '../../timing/scheduler';
 import type { NetworkPlatform } from '../network-platform';
 import { formatAddress } from '../parse-address';
+import { watchLocalAddresses } from '../watch-local-addresses';
 import { createHostSession, type HostSession } from './host-session';
 import { createInitialHostState, type GuestActivity, type JamHostState } from './host-state';
 import { parseJamName, sanitizeName } from './jam-name';
@@ -14,7 +15,6 @@ import { createJamTransport } from './jam-transport';
 import { createPeerId, type RandomBytesSource } from './peer-identity';
 import { JAM_PORT } from './protocol-constants';
 import type { JamSoundEngine } from './remote-guest';
-import { watchLocalAddresses } from './watch-local-addresses';
 
 const FALLBACK_SESSION_NAME = 'Jam';
 

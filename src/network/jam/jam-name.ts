@@ -1,5 +1,5 @@
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { parseDisplayName, type DisplayNameResult } from '../../base/display-name';
+import { truncateText } from '../../base/truncate-text';
 import { MAX_NAME_CODE_UNITS } from './protocol-constants';
 
 const MAX_NAME_GRAPHEME_COUNT = 30;
@@ -11,10 +11,6 @@ export function parseJamName(input: string): DisplayNameResult {
 
 /** Removes control characters and lone surrogates, and keeps the graphemes that fit a packet. */
 export function sanitizeName(name: string): string {
-  let sanitizedName = '';
-  for (const grapheme of splitGraphemes(name.replace(/[\p{Cc}\p{Cs}]/gu, '').trim())) {
-    if (sanitizedName.length + grapheme.length > MAX_NAME_CODE_UNITS) break;
-    sanitizedName += grapheme;
-  }
-  return sanitizedName;
+  const printableName = name.replace(/[\p{Cc}\p{Cs}]/gu, '').trim();
+  return truncateText(printableName, MAX_NAME_CODE_UNITS, (grapheme) => grapheme.length);
 }

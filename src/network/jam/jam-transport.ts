@@ -6,12 +6,12 @@ import type {
   NetworkPlatform,
   SocketAddress,
 } from '../network-platform';
+import { restartOnError } from '../restart-on-error';
 import type { JamMessage } from './jam-message';
 import { sanitizeName } from './jam-name';
 import { decodeMessage, encodeMessage } from './message-codec';
 import { createRateLimiter } from './rate-limiter';
 import { createReopeningSocket, type PortListener } from './reopening-socket';
-import { restartOnError } from './restart-on-error';
 
 const SERVICE_TYPE = 'theory-jam';
 const MAX_LISTED_HOST_COUNT = 50;

@@ -17,7 +17,5 @@ export const HEARTBEAT_TIMEOUT_MS = 1500;
 /** After this long without a packet, a peer is dropped. */
 export const PEER_TIMEOUT_MS = 10_000;
 
-/** The wait before a failed socket, advertisement or scan is started again. */
-export const RETRY_DELAY_MS = 1000;
 /** Each update of a displayed latency costs a render. */
 export const LATENCY_UPDATE_INTERVAL_MS = 1000;

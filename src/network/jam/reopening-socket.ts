@@ -1,8 +1,8 @@
 import type { CancelTimer, Clock } from '../../timing/clock';
 import type { Datagram, DatagramSocket, NetworkPlatform } from '../network-platform';
-import { RETRY_DELAY_MS } from './protocol-constants';
 
 export const ANY_PORT = 0;
+const RETRY_DELAY_MS = 1000;
 
 /** Receives the port of each socket that opens, and `null` after each failure. */
 export type PortListener = (port: number | null) => void;

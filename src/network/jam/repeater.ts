@@ -10,16 +10,16 @@ export interface Repeater {
 }
 
 export function createRepeater(clock: Clock, sendState: () => void): Repeater {
-  let timerCancellers: CancelTimer[] = [];
+  let cancelTimers: CancelTimer[] = [];
 
   function cancelRepeats(): void {
-    timerCancellers.forEach((cancelTimer) => cancelTimer());
+    cancelTimers.forEach((cancelTimer) => cancelTimer());
   }
 
   return {
     scheduleRepeats() {
       cancelRepeats();
-      timerCancellers = REPEAT_DELAYS_MS.map((delayMs) => clock.startTimeout(sendState, delayMs));
+      cancelTimers = REPEAT_DELAYS_MS.map((delayMs) => clock.startTimeout(sendState, delayMs));
     },
     cancelRepeats,
   };

@@ -2,10 +2,11 @@ import type { Unsubscribe } from '../../base/emitter';
 import { hasSettingChanged, type SettingsStore } from '../../settings/settings-store';
 import type { Clock } from '../../timing/clock';
 import type { DiscoveredService, NetworkPlatform } from '../network-platform';
+import { restartOnError } from '../restart-on-error';
+import { watchLocalAddresses } from '../watch-local-addresses';
 import type { DiscoveredComputer, MidiSenderState } from './midi-sender-types';
 import { getInstanceName, sanitizePeerName } from './names';
 
-const REFRESH_INTERVAL_MS = 5000;
 /** Marks this app's services. It ignores incoming MIDI, so no device running it is listed. */
 const APP_TXT_VALUE = 'music-instrument-theory';
 
@@ -20,63 +21,50 @@ interface ComputerDiscoveryOptions {
 /** Advertises this device and browses for computers, and keeps `state` current, until stopped. */
 export function startComputerDiscovery(options: ComputerDiscoveryOptions): Unsubscribe {
   const { network, clock, settings, controlPort, state } = options;
-  let subscriptions: Unsubscribe[] = [];
-  let needsRestart = false;
-  let isStopped = false;
 
-  function handleError(): void {
-    needsRestart = true;
-    state.hasDiscoveryFailed = true;
-  }
-
-  function handleServices(services: DiscoveredService[]): void {
-    state.computers = listComputers(services);
-  }
-
-  function stopServices(): void {
-    subscriptions.forEach((unsubscribe) => unsubscribe());
-  }
-
-  function restartServices(): void {
-    stopServices();
-    needsRestart = false;
+  function advertiseAndBrowse(onError: () => void): Unsubscribe {
     const name = getInstanceName(settings.getSettings().deviceName);
     state.deviceName = name;
-    const txt = { app: APP_TXT_VALUE };
-    subscriptions = [
-      network.discovery.advertiseService(
-        { type: 'apple-midi', name, port: controlPort, txt },
-        handleError,
-      ),
-      network.discovery.browseServices('apple-midi', handleServices, handleError),
-    ];
+    const stopAdvertising = network.discovery.advertiseService(
+      { type: 'apple-midi', name, port: controlPort, txt: { app: APP_TXT_VALUE } },
+      onError,
+    );
+    const stopBrowsing = network.discovery.browseServices(
+      'apple-midi',
+      (services) => (state.computers = listComputers(services)),
+      onError,
+    );
+    return () => {
+      stopAdvertising();
+      stopBrowsing();
+    };
   }
 
-  function refreshAddresses(): void {
-    function setAddresses(addresses: string[]): void {
-      if (!isStopped && addresses.join() !== state.addresses.join()) state.addresses = addresses;
-    }
-    network.getLocalAddresses().then(setAddresses, () => setAddresses([]));
+  function startServices(): Unsubscribe {
+    return restartOnError(
+      clock,
+      advertiseAndBrowse,
+      (hasFailed) => (state.hasDiscoveryFailed = hasFailed),
+    );
   }
 
-  const cancelRefreshTimer = clock.startInterval(() => {
-    refreshAddresses();
-    if (needsRestart) restartServices();
-    else state.hasDiscoveryFailed = false;
-  }, REFRESH_INTERVAL_MS);
+  let stopServices = startServices();
+  const stopWatchingAddresses = watchLocalAddresses(
+    network,
+    clock,
+    (addresses) => (state.addresses = addresses),
+  );
   const unsubscribeFromSettings = settings.subscribe((change) => {
-    if (hasSettingChanged(change, ['deviceName'])) restartServices();
+    if (!hasSettingChanged(change, ['deviceName'])) return;
+    stopServices();
+    stopServices = startServices();
   });
-  refreshAddresses();
-  restartServices();
 
   return () => {
-    isStopped = true;
-    cancelRefreshTimer();
     unsubscribeFromSettings();
+    stopWatchingAddresses();
     stopServices();
     state.computers = [];
-    state.hasDiscoveryFailed = false;
   };
 }
 

@@ -1,4 +1,4 @@
-import { MODULATION_CONTROLLER } from '../../midi/events';
+import { ALL_NOTES_OFF_CONTROLLER, MODULATION_CONTROLLER } from '../../midi/events';
 
 /** Every command is on MIDI channel 1. */
 export type MidiCommand =
@@ -12,7 +12,6 @@ const NOTE_OFF_STATUS = 0x80;
 const NOTE_ON_STATUS = 0x90;
 const CONTROL_CHANGE_STATUS = 0xb0;
 const PROGRAM_CHANGE_STATUS = 0xc0;
-const ALL_NOTES_OFF_CONTROLLER = 123;
 /** MIDI's value for an instrument that does not measure release velocity. */
 const DEFAULT_RELEASE_VELOCITY = 64;
 

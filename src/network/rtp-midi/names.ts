@@ -1,4 +1,4 @@
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { countUtf8Bytes, truncateText } from '../../base/truncate-text';
 
 const DEFAULT_NAME = 'Music Instrument Theory';
 /** A DNS label holds 63 octets; a name conflict appends a suffix such as " (2)". */
@@ -21,25 +21,12 @@ export function getInstanceName(deviceName: string): string {
 
 /** The name in invitations and their answers, in any script. */
 export function getSessionName(deviceName: string): string {
-  return truncateText(deviceName, MAX_SESSION_NAME_OCTET_COUNT) || DEFAULT_NAME;
+  return truncateText(deviceName, MAX_SESSION_NAME_OCTET_COUNT, countUtf8Bytes) || DEFAULT_NAME;
 }
 
 /** Makes a name from the network fit to show: one line, of bounded length. */
 export function sanitizePeerName(name: string): string {
-  return truncateText(name, MAX_PEER_NAME_OCTET_COUNT)
+  return truncateText(name, MAX_PEER_NAME_OCTET_COUNT, countUtf8Bytes)
     .replace(/\p{Cc}/gu, ' ')
     .trim();
-}
-
-/** Returns the leading graphemes of `text` that fit in `maxOctetCount` octets of UTF-8. */
-function truncateText(text: string, maxOctetCount: number): string {
-  const encoder = new TextEncoder();
-  let prefix = '';
-  let octetCount = 0;
-  for (const grapheme of splitGraphemes(text)) {
-    octetCount += encoder.encode(grapheme).length;
-    if (octetCount > maxOctetCount) break;
-    prefix += grapheme;
-  }
-  return prefix;
 }

@@ -34,7 +34,7 @@ export function createPerformanceSource(
     return { type: 'programChange', program: settings.getSettings().instrumentPreset };
   }
 
-  function subscribe(listener: CommandListener): Unsubscribe {
+  function subscribeToCommands(listener: CommandListener): Unsubscribe {
     const notes = createNoteTracker();
     const unsubscribeFromEvents = scheduler.subscribe((event) => {
       if (event.type === 'chord' || event.channel !== LOCAL_CHANNEL) return;
@@ -62,7 +62,7 @@ export function createPerformanceSource(
     };
   }
 
-  return { subscribe, closeSource };
+  return { subscribe: subscribeToCommands, closeSource };
 }
 
 interface NoteTracker {

@@ -1,4 +1,5 @@
-import { createRecordingFixture, flushPromises } from '../../../test/fakes/recording-fixture';
+import { flushPromises } from '../../../test/fakes/flush-promises';
+import { createRecordingFixture } from '../../../test/fakes/recording-fixture';
 
 test('saves what was played without Rec', async () => {
   const app = await createRecordingFixture();

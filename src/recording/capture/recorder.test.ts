@@ -1,4 +1,5 @@
-import { createRecordingFixture, flushPromises } from '../../../test/fakes/recording-fixture';
+import { flushPromises } from '../../../test/fakes/flush-promises';
+import { createRecordingFixture } from '../../../test/fakes/recording-fixture';
 
 describe('what is recorded', () => {
   test('saves five notes as Sketch 1', async () => {

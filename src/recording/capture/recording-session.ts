@@ -54,12 +54,13 @@ export function startRecordingSession(
     isWriting = true;
     try {
       await repository.appendEvents(take, Math.round(clock.getTimeMs() - originMs));
-    } catch {
+    } catch (cause) {
       if (!hasWriteFailed) {
         notifier.showNotification({
           kind: 'error',
           message: 'This recording isn’t being saved.',
           detail: 'Storage may be full. Keep the app open and nothing is lost.',
+          cause,
         });
       }
       hasWriteFailed = true;

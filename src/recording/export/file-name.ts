@@ -1,4 +1,4 @@
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { countUtf8Bytes, truncateText } from '../../base/truncate-text';
 
 /** File systems allow 255 bytes, and a download or a copy appends " (1)" and a suffix of its own. */
 const MAX_STEM_BYTE_COUNT = 200;
@@ -8,19 +8,10 @@ const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com[\d¹²³]|lpt[\d¹²³]) *(\.
 
 /** Returns a `.mid` file name for `recordingName` that every file system accepts. */
 export function createMidiFileName(recordingName: string): string {
-  const stem = truncateToByteCount(recordingName.replace(UNSAFE_CHARACTERS, '-'))
+  const safeName = recordingName.replace(UNSAFE_CHARACTERS, '-');
+  const stem = truncateText(safeName, MAX_STEM_BYTE_COUNT, countUtf8Bytes)
     // A leading dot hides a file, and Windows drops a trailing dot or space.
     .replace(/^[.\s]+|[.\s]+$/g, '');
   if (stem === '') return 'Recording.mid';
   return WINDOWS_DEVICE_NAME.test(stem) ? `_${stem}.mid` : `${stem}.mid`;
-}
-
-function truncateToByteCount(text: string): string {
-  const encoder = new TextEncoder();
-  let truncatedText = '';
-  for (const grapheme of splitGraphemes(text)) {
-    if (encoder.encode(truncatedText + grapheme).length > MAX_STEM_BYTE_COUNT) break;
-    truncatedText += grapheme;
-  }
-  return truncatedText;
 }

@@ -45,11 +45,12 @@ export function createRecordingExporter(dependencies: ExporterDependencies): Rec
         const data = await encodeRecording(recording, layout);
         const fileName = createMidiFileName(recording.name);
         await exportFile({ fileName, mimeType: 'audio/midi', data });
-      } catch {
+      } catch (cause) {
         notifier.showNotification({
           kind: 'error',
           message: 'Couldn’t export the recording.',
           detail: 'It is still here. Free up some storage and try again.',
+          cause,
         });
       }
     },

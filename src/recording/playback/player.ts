@@ -110,13 +110,14 @@ export function createPlayer(dependencies: PlayerDependencies): Player {
         state.sequence = ref(sequence);
         setLooping(false);
         playFrom(sequence, 0);
-      } catch {
+      } catch (cause) {
         if (requestNumber !== openRequestCount) return;
         closeRecording();
         notifier.showNotification({
           kind: 'error',
           message: 'Couldn’t open the recording.',
           detail: 'Nothing was changed. Try again.',
+          cause,
         });
       }
     },

@@ -1,7 +1,7 @@
-import type { Unsubscribe } from '../../base/emitter';
-import type { CancelTimer, Clock } from '../../timing/clock';
-import { RETRY_DELAY_MS } from './protocol-constants';
+import type { Unsubscribe } from '../base/emitter';
+import type { CancelTimer, Clock } from '../timing/clock';
 
+const RESTART_DELAY_MS = 1000;
 /** An operation that has run this long without an error counts as recovered. */
 const RECOVERY_DELAY_MS = 3000;
 
@@ -18,7 +18,7 @@ export function restartOnError(
   function handleError(): void {
     if (isStopped) return;
     cancelTimer?.();
-    cancelTimer = clock.startTimeout(restartOperation, RETRY_DELAY_MS);
+    cancelTimer = clock.startTimeout(restartOperation, RESTART_DELAY_MS);
     onFailureChange(true);
   }
 

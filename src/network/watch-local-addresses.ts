@@ -1,6 +1,6 @@
-import type { Unsubscribe } from '../../base/emitter';
-import type { Clock } from '../../timing/clock';
-import type { NetworkPlatform } from '../network-platform';
+import type { Unsubscribe } from '../base/emitter';
+import type { Clock } from '../timing/clock';
+import type { NetworkPlatform } from './network-platform';
 
 const POLL_INTERVAL_MS = 3000;
 
