@@ -1,5 +1,12 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { colors, spacing } from '../../../ui/tokens';
 import { getRectStyle, type Point, type Rect } from '../layout/rect';
 import { useIsReachable } from './surface-context';
@@ -30,7 +37,8 @@ interface ExtraViewProps {
   onClick: (event: { nativeEvent: { detail?: number } }) => void;
 }
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+/** VoiceOver's double tap is `onAccessibilityTap`, and it would announce this as an extra action. */
+const ACCESSIBILITY_ACTIONS = Platform.OS === 'android' ? [{ name: 'activate' }] : undefined;
 
 /** What makes a control on the surface work without raw pointers: by screen reader and keyboard. */
 export function SurfaceControl({
