@@ -84,9 +84,9 @@ export function HeldHighlight({
   );
 }
 
-// `willChange` gives a view its own layer in a browser, as every view has on a phone.
+// Without `willChange`, a browser would paint the glow again for each step of a fade.
 const styles = StyleSheet.create({
   highlight: { alignItems: 'center', willChange: 'opacity' },
   clip: { overflow: 'hidden' },
-  level: { borderTopWidth: 3, borderColor: colors.text, willChange: 'transform' },
+  level: { borderTopWidth: 3, borderColor: colors.text },
 });

@@ -1,8 +1,11 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { getElement } from '../../../base/get-element';
+import type { Settings } from '../../../settings/settings-schema';
 import { getNoteLabel } from '../../../theory/note-labels';
+import type { Tonality } from '../../../theory/scales';
+import type { StripCell } from '../../../theory/strip-cells';
 import { getCellKeyCode } from '../../keyboard/key-bindings';
 import { useKeyLabels } from '../../keyboard/use-key-labels';
 import { useServices } from '../../services-context';
@@ -20,13 +23,29 @@ const CELL_GAP = 2;
 /** A touch just beside or below the strip plays its nearest cell. */
 const HIT_SLOP = 4;
 
+interface StripContent extends Pick<Settings, 'noteLabels' | 'stripOctaveCount'> {
+  cells: readonly StripCell[];
+  tonality: Tonality;
+}
+
+/** Deferred, because a new key renders every cell, which must not block a note. */
+function useStripContent(): StripContent {
+  const { settings, instrument } = useServices();
+  const { key, scale, noteLabels, stripOctaveCount } = useSnapshot(settings.state);
+  const cells = useProxySelector(instrument.strip.state, (state) => state.cells);
+  return useDeferredValue(
+    useMemo(
+      () => ({ cells, tonality: { key, scale }, noteLabels, stripOctaveCount }),
+      [cells, key, scale, noteLabels, stripOctaveCount],
+    ),
+  );
+}
+
 export const StripView = memo(function StripView({ rect }: { rect: Rect }): ReactElement {
   const services = useServices();
-  const { key, scale, noteLabels, stripOctaveCount } = useSnapshot(services.settings.state);
-  const cells = useProxySelector(services.instrument.strip.state, (state) => state.cells);
+  const { cells, tonality, noteLabels, stripOctaveCount } = useStripContent();
   const chord = useDisplayedChord();
   const getKeyLabel = useKeyLabels();
-  const tonality = { key, scale };
   const scaleLength = (cells.length - 1) / stripOctaveCount;
   const cellRects = useMemo(
     () =>
