@@ -44,6 +44,16 @@ test('a note lasts 90% of its step', () => {
   expect(log.getNoteOffs().map((event) => event.timeMs)).toEqual([225, 475]);
 });
 
+test('releasing the pad during the first step ends that step', () => {
+  const { pressPad, releaseInput, clock, log } = createInstrumentFixture({ arpOn: true });
+  pressPad('a', 1);
+  clock.advanceByMs(50);
+
+  releaseInput('a');
+
+  expect(log.getSoundingNotes()).toEqual([]);
+});
+
 test('releasing the pad stops it at once, with no timer left running', () => {
   const { pressPad, releaseInput, clock, log } = createInstrumentFixture({ arpOn: true });
   pressPad('a', 1);

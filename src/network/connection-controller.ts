@@ -32,6 +32,8 @@ export interface ConnectionController {
   selectMode: (mode: ConnectionMode) => void;
   /** Goes on from the permission explanation to the system's prompt. */
   acceptExplanation: () => void;
+  /** Stops the running mode, and leaves it in the `connectionMode` setting to be resumed. */
+  stopRunningMode: () => void;
   /** The system invalidates a backgrounded app's sockets, so the running mode closes its own. */
   setSuspended: (isSuspended: boolean) => void;
 }
@@ -56,8 +58,13 @@ export function createConnectionController({
     return state.mode === 'off' ? null : modes[state.mode];
   }
 
-  function switchMode(mode: ConnectionMode): void {
+  function stopRunningMode(): void {
     getRunningMode()?.stopMode();
+    state.mode = 'off';
+  }
+
+  function switchMode(mode: ConnectionMode): void {
+    stopRunningMode();
     state.mode = mode;
     state.accessRequest = null;
     settings.updateSettings({ connectionMode: mode });
@@ -101,6 +108,7 @@ export function createConnectionController({
       settings.updateSettings({ networkPermissionExplained: true });
       void requestAccess(state.accessRequest.requestedMode);
     },
+    stopRunningMode,
     setSuspended(nextIsSuspended) {
       if (nextIsSuspended === isSuspended) return;
       isSuspended = nextIsSuspended;

@@ -22,6 +22,15 @@ test('restores an interrupted recording and closes its open note at the last wri
   ]);
 });
 
+test('closes an open note at the last stored event after a crash between two batches', async () => {
+  const crashedApp = await recordUntilCrash();
+  await crashedApp.database.executeQuery('UPDATE recordings SET durationMs = 0');
+
+  const app = await crashedApp.relaunchApp();
+
+  expect((await app.readNotes()).at(-1)).toEqual([64, 400, 400]);
+});
+
 test('says that the recording was restored', async () => {
   const app = await (await recordUntilCrash()).relaunchApp();
 

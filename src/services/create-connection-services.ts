@@ -21,7 +21,10 @@ import { parseJamName } from '../network/jam/jam-name';
 import { startMidiSender } from '../network/rtp-midi/midi-sender';
 import type { CoreServices } from './core-services';
 
-export interface ConnectionServices extends Omit<ConnectionController, 'setSuspended'> {
+export interface ConnectionServices extends Pick<
+  ConnectionController,
+  'state' | 'selectMode' | 'acceptExplanation'
+> {
   guest: JamGuest;
   host: JamHost;
   /** A valtio proxy. */
@@ -56,7 +59,8 @@ export function createConnectionServices(core: CoreServices): ConnectionServices
     if (reason === 'hostLeft') controller.selectMode('off');
   });
   platform.subscribeToAppState((appState) => {
-    if (appState !== 'inactive') controller.setSuspended(appState === 'background');
+    if (appState === 'terminating') controller.stopRunningMode();
+    else if (appState !== 'inactive') controller.setSuspended(appState === 'background');
   });
 
   return {

@@ -11,7 +11,7 @@ export const MIN_OCTAVE = 1;
 export const MAX_OCTAVE = 6;
 
 export const CONNECTION_MODES = ['off', 'midi', 'join', 'host'] as const;
-export const LATENCY_MODES = ['low', 'normal'] as const;
+const LATENCY_MODES = ['low', 'normal'] as const;
 
 /** SQLite stores a boolean as 0 or 1. */
 const booleanSchema = v.union([

@@ -73,6 +73,27 @@ test('goes on hosting while the window has lost focus', async () => {
   expect(connections.host.state.status).toBe('hosting');
 });
 
+test('ends the jam for its guests when the window closes', async () => {
+  const { startMode, addGuest, setAppState, advanceByMs } = await createConnectionFixture();
+  await startMode('host');
+  const peer = await addGuest();
+
+  setAppState('terminating');
+  setAppState('background');
+  await advanceByMs();
+
+  expect(peer.state.mode).toBe('off');
+});
+
+test('keeps the mode to resume when the window closes', async () => {
+  const { startMode, setAppState, settings } = await createConnectionFixture();
+  await startMode('host');
+
+  setAppState('terminating');
+
+  expect(settings.getSettings().connectionMode).toBe('host');
+});
+
 test('returns to its channel after the screen was locked for a minute', async () => {
   const { connections, joinNewHost, setAppState, advanceByMs } = await createConnectionFixture();
   await joinNewHost();

@@ -207,6 +207,16 @@ describe('looping', () => {
     expect(app.player.state.lengthMs).toBe(3000);
   });
 
+  test('pausing ends a note that rings on from the previous pass', async () => {
+    const app = await startPlaying((app) => app.playNotes([60], 2400));
+    app.player.setLooping(true);
+    app.clock.advanceByMs(2200);
+
+    app.player.pausePlayback();
+
+    expect(app.playback.getSoundingNotes()).toEqual([]);
+  });
+
   test('does not start another pass when it is turned off just before the end', async () => {
     const app = await startPlaying((app) => app.playNotes([60, 62], 1000));
     app.player.setLooping(true);
