@@ -7,6 +7,13 @@ export function subscribeToWindowAppState(listener: (appState: AppState) => void
   const { signal } = controller;
   window.addEventListener('focus', () => listener('active'), { signal });
   window.addEventListener('blur', () => listener('inactive'), { signal });
-  window.addEventListener('pagehide', () => listener('background'), { signal });
+  window.addEventListener(
+    'pagehide',
+    () => {
+      listener('terminating');
+      listener('background');
+    },
+    { signal },
+  );
   return () => controller.abort();
 }
