@@ -9,7 +9,7 @@ import type { VoiceSound } from './voice-nodes';
 
 /** Above this, the least recently used presets that no channel retains are evicted. */
 const MAX_DECODED_BYTE_COUNT = 24_000_000;
-const MAX_CACHED_NOTES_PER_PRESET = 256;
+const MAX_CACHED_NOTE_COUNT = 512;
 
 export interface PresetCache extends Pick<SoundEngine, 'retainPrograms'> {
   /** Returns `null` while `program` is not loaded, and starts to load it. */
@@ -30,8 +30,6 @@ interface Entry {
   completion: Promise<void>;
   preset: Preset | null;
   buffers: SampleBuffer[];
-  /** Keyed by note × 128 + velocity. */
-  soundsByKey: Map<number, VoiceSound[]>;
   lastUseIndex: number;
 }
 
@@ -42,6 +40,8 @@ export function createPresetCache({
 }: PresetCacheDependencies): PresetCache {
   const entries = new Map<number, Entry>();
   const programsByChannel = new Map<number, readonly number[]>();
+  /** Keyed by program, note and velocity, 7 bits each. Its sounds keep their buffers alive. */
+  const soundsByKey = new Map<number, VoiceSound[]>();
   let samples: SampleStore | null = null;
   let sampleRate = 0;
   let useCount = 0;
@@ -60,6 +60,7 @@ export function createPresetCache({
     for (const [program] of candidates) {
       if (getDecodedByteCount(getUsedSamples()) <= MAX_DECODED_BYTE_COUNT) break;
       entries.delete(program);
+      soundsByKey.clear();
     }
     samples?.keepOnly(getUsedSamples());
   }
@@ -89,7 +90,6 @@ export function createPresetCache({
       completion: Promise.resolve(),
       preset: null,
       buffers: [],
-      soundsByKey: new Map(),
       lastUseIndex: ++useCount,
     };
     entries.set(program, entry);
@@ -105,15 +105,15 @@ export function createPresetCache({
       if (entry?.status !== 'loaded' || !entry.preset) return null;
       entry.lastUseIndex = ++useCount;
 
-      const key = note * 128 + velocity;
-      const cachedSounds = entry.soundsByKey.get(key);
+      const key = (program << 14) | (note << 7) | velocity;
+      const cachedSounds = soundsByKey.get(key);
       if (cachedSounds) return cachedSounds;
       const sounds = resolveVoices(entry.preset, note, velocity).map((voice) => ({
         ...voice,
         buffer: getElement(entry.buffers, voice.sampleIndex),
       }));
-      if (entry.soundsByKey.size >= MAX_CACHED_NOTES_PER_PRESET) entry.soundsByKey.clear();
-      entry.soundsByKey.set(key, sounds);
+      if (soundsByKey.size >= MAX_CACHED_NOTE_COUNT) soundsByKey.clear();
+      soundsByKey.set(key, sounds);
       return sounds;
     },
     async retainPrograms(channel, programs) {
@@ -125,6 +125,7 @@ export function createPresetCache({
       sampleRate = graph.context.sampleRate;
       samples = createSampleStore(reader, graph);
       entries.clear();
+      soundsByKey.clear();
       getRetainedPrograms().forEach((program) => void loadProgram(program));
     },
   };

@@ -19,7 +19,7 @@ export interface Rendering extends Stereo {
   /** The nodes that the core still holds once every handle has had its last use. */
   liveNodeCount: number;
   droppedCommandCount: number;
-  /** The bytes allocated at each `measureHeap` command. */
+  /** The bytes allocated at each `measureHeap` command, apart from cached samples. */
   heapByteCounts: number[];
 }
 

@@ -237,6 +237,13 @@ void GraphPlayer::forgetDestroyedNodes() {
   createdNodes_.shrink_to_fit();
 }
 
+size_t GraphPlayer::getBufferByteCount() const {
+  size_t byteCount = 0;
+  for (const auto &[id, buffer] : buffers_)
+    byteCount += buffer->getSize() * sizeof(float);
+  return byteCount;
+}
+
 size_t GraphPlayer::countLiveNodes() const {
   return std::ranges::count_if(
       createdNodes_, [](const auto &node) { return !node.expired(); });

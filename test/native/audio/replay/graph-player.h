@@ -36,6 +36,7 @@ public:
 
   /** The weak pointer that tracks a node keeps its storage allocated. */
   void forgetDestroyedNodes();
+  size_t getBufferByteCount() const;
   size_t countLiveNodes() const;
   size_t getDroppedCommandCount() const { return droppedCommandCount_; }
 

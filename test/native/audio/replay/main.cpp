@@ -63,11 +63,12 @@ void waitForDestruction(GraphPlayer &player) {
   }
 }
 
+/** Leaves out the cached samples, which have a limit of their own. */
 size_t measureHeapBytes(GraphPlayer &player) {
   waitForDestruction(player);
   player.forgetDestroyedNodes();
   const auto heap = mallinfo2();
-  return heap.uordblks + heap.hblkhd;
+  return heap.uordblks + heap.hblkhd - player.getBufferByteCount();
 }
 
 } // namespace
