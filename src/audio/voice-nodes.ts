@@ -29,12 +29,13 @@ export interface VoiceNodes {
   /** Starts at gain 0. */
   amplifier: GainNode;
   envelopeRoutes: EnvelopeRoute[];
+  startSource: () => void;
   /** Leaves no connection to a shared node, each of which would keep the voice in memory. */
   disconnect: () => void;
 }
 
-/** Connects source → [filter] → [tremolo] → amplifier → `bus`, and starts the sources. */
-export function startVoiceNodes(
+/** Connects source → [filter] → [tremolo] → amplifier → `bus`, and starts the LFOs. */
+export function connectVoiceNodes(
   { graph, mixer, waveforms }: VoiceResources,
   sound: VoiceSound,
   bus: Bus,
@@ -87,12 +88,12 @@ export function startVoiceNodes(
   amplifier.connect(bus.getInput(sound.pan));
   bus.vibrato?.connect(source.detune);
   const offsetSeconds = sound.startFrame === 0 ? 0 : getFrameTime(sound.startFrame, sampleRate);
-  source.start(startTime + sound.volumeEnvelope.delaySeconds, offsetSeconds);
 
   return {
     source,
     amplifier,
     envelopeRoutes,
+    startSource: () => source.start(startTime + sound.volumeEnvelope.delaySeconds, offsetSeconds),
     disconnect() {
       amplifier.disconnect();
       bus.vibrato?.disconnect(source.detune);

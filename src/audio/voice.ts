@@ -1,7 +1,7 @@
 import { convertCentsToRatio } from './audio-units';
 import { MAX_VIBRATO_CENTS, type Bus } from './mixer';
 import { releaseModulationEnvelope, scheduleModulationEnvelope } from './modulation-envelope';
-import { startVoiceNodes, type VoiceResources, type VoiceSound } from './voice-nodes';
+import { connectVoiceNodes, type VoiceResources, type VoiceSound } from './voice-nodes';
 import {
   getFallSeconds,
   getHeldAmplitude,
@@ -47,7 +47,7 @@ export function startVoice(
   startTime: number,
 ): Voice {
   const { volumeEnvelope, modulationEnvelope } = sound;
-  const nodes = startVoiceNodes(resources, sound, bus, startTime);
+  const nodes = connectVoiceNodes(resources, sound, bus, startTime);
   const { source, amplifier, envelopeRoutes } = nodes;
   const releaseTimeConstant = getTimeConstant(volumeEnvelope.releaseSeconds);
   const attackEndSeconds = volumeEnvelope.delaySeconds + volumeEnvelope.attackSeconds;
@@ -103,6 +103,8 @@ export function startVoice(
   for (const route of envelopeRoutes) {
     scheduleModulationEnvelope(route, modulationEnvelope, startTime);
   }
+  // Last, because a phone applies each call at once, and could play the attack at gain 0.
+  nodes.startSource();
   if (voice.endTime !== Infinity) source.stop(voice.endTime);
   return voice;
 }

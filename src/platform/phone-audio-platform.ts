@@ -19,7 +19,7 @@ const PHONE_MAX_VOICE_COUNT = 32;
 const TABLET_MAX_VOICE_COUNT = 64;
 const BUFFER_FRAME_COUNTS: Record<LatencyMode, number> = { low: 256, normal: 1024 };
 
-/** Holds iOS's audio session and Android's audio focus for exactly as long as it runs. */
+/** Holds iOS's audio session while it runs. Each resume requests Android's audio focus. */
 class SessionAudioContext extends AudioContext {
   private lastTransition: Promise<unknown> = Promise.resolve();
 
