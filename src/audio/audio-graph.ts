@@ -1,3 +1,5 @@
+import { createNodeReserve } from './node-reserve';
+
 // The part of Web Audio that the sampler uses. Members are declared as methods, so that the
 // classes of a browser and of react-native-audio-api both satisfy them. Times are in seconds.
 
@@ -33,6 +35,8 @@ export interface GainNode extends GraphNode {
 }
 
 export interface FilterNode extends GraphNode {
+  readonly frequency: AudioParameter;
+  readonly Q: AudioParameter;
   readonly detune: AudioParameter;
 }
 
@@ -58,8 +62,8 @@ export interface GraphContext {
 }
 
 export interface NodeClasses<Context> {
-  AudioBufferSourceNode: new (context: Context, options: { detune: number }) => SourceNode;
-  BiquadFilterNode: new (context: Context, options: { frequency: number; Q: number }) => FilterNode;
+  AudioBufferSourceNode: new (context: Context) => SourceNode;
+  BiquadFilterNode: new (context: Context) => FilterNode;
   GainNode: new (context: Context, options: GainOptions) => GainNode;
   StereoPannerNode: new (context: Context, options: { pan: number }) => GraphNode;
   WaveShaperNode: new (context: Context) => WaveShaperNode;
@@ -82,8 +86,12 @@ export interface AudioGraph {
   createSource: (buffer: SampleBuffer, detuneCents: number, loop: LoopRange | null) => SourceNode;
   createLowPassFilter: (cutoffHz: number, resonanceDb: number) => FilterNode;
   createGain: (gain: number, channelCount: 1 | 2) => GainNode;
+  /** Returns a mono gain at 0. */
+  createAmplifier: () => GainNode;
   createPanner: (pan: number) => GraphNode;
   createWaveShaper: (curve: Float32Array) => GraphNode;
+  /** Creates the sources, filters and amplifiers of the next notes ahead of time. */
+  refillReserves: () => void;
 }
 
 /** The phone library truncates a time to a frame, so a rounding error must not fall below it. */
@@ -96,6 +104,12 @@ export function createAudioGraph<Context extends GraphContext>(
   classes: NodeClasses<Context>,
 ): AudioGraph {
   const { sampleRate } = context;
+  // In any other mode the phone library writes into the input's buffer, which corrupts fan-out.
+  const createGain: AudioGraph['createGain'] = (gain, channelCount) =>
+    new classes.GainNode(context, { gain, channelCount, channelCountMode: 'explicit' });
+  const sources = createNodeReserve(() => new classes.AudioBufferSourceNode(context));
+  const filters = createNodeReserve(() => new classes.BiquadFilterNode(context));
+  const amplifiers = createNodeReserve(() => createGain(0, 1));
 
   return {
     context,
@@ -105,7 +119,8 @@ export function createAudioGraph<Context extends GraphContext>(
       return buffer;
     },
     createSource(buffer, detuneCents, loop) {
-      const source = new classes.AudioBufferSourceNode(context, { detune: detuneCents });
+      const source = sources.takeNode();
+      source.detune.setValueAtTime(detuneCents, 0);
       // In the phone library, setting `buffer` resets `loopEnd`, and the `loop` option is ignored.
       source.buffer = buffer;
       if (loop) {
@@ -115,19 +130,20 @@ export function createAudioGraph<Context extends GraphContext>(
       }
       return source;
     },
-    createLowPassFilter: (cutoffHz, resonanceDb) =>
-      new classes.BiquadFilterNode(context, {
-        frequency: Math.min(cutoffHz, sampleRate / 2),
-        Q: resonanceDb,
-      }),
-    // In any other mode the phone library writes into the input's buffer, which corrupts fan-out.
-    createGain: (gain, channelCount) =>
-      new classes.GainNode(context, { gain, channelCount, channelCountMode: 'explicit' }),
+    createLowPassFilter(cutoffHz, resonanceDb) {
+      const filter = filters.takeNode();
+      filter.frequency.setValueAtTime(Math.min(cutoffHz, sampleRate / 2), 0);
+      filter.Q.setValueAtTime(resonanceDb, 0);
+      return filter;
+    },
+    createGain,
+    createAmplifier: amplifiers.takeNode,
     createPanner: (pan) => new classes.StereoPannerNode(context, { pan }),
     createWaveShaper(curve) {
       const waveShaper = new classes.WaveShaperNode(context);
       waveShaper.curve = curve;
       return waveShaper;
     },
+    refillReserves: () => [sources, filters, amplifiers].forEach((reserve) => reserve.refill()),
   };
 }

@@ -44,6 +44,7 @@ export function createSampler({
   const mixer = createMixer(graph, waveforms);
   const voicePool = createVoicePool({ graph, mixer, waveforms }, clock, maxVoiceCount);
   const timeMap = createAudioTimeMap(context, clock);
+  graph.refillReserves();
 
   function startNoteAt(attack: NoteAttack, time: number): void {
     const { noteId, channel, part, program, note, velocity } = attack;

@@ -84,7 +84,7 @@ export function connectVoiceNodes(
     }
   }
 
-  const amplifier = appendNode(graph.createGain(0, 1));
+  const amplifier = appendNode(graph.createAmplifier());
   amplifier.connect(bus.getInput(sound.pan));
   bus.vibrato?.connect(source.detune);
   const offsetSeconds = sound.startFrame === 0 ? 0 : getFrameTime(sound.startFrame, sampleRate);

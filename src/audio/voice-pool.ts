@@ -67,6 +67,7 @@ export function createVoicePool(
     voicesByNoteId.forEach((voices, noteId) => {
       if (voices.every((voice) => voice.endTime < latestEndTime)) disposeNote(noteId, voices);
     });
+    resources.graph.refillReserves();
     if (voicesByNoteId.size === 0) stopSweeping();
   }
 

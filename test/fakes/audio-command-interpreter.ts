@@ -74,7 +74,10 @@ export function createCommandInterpreter(
     const source = sources.get(targetId) ?? sourcesByGainId.get(targetId);
 
     if (name === 'createBuffer' && frames) framesByBufferId.set(targetId, frames);
-    if (name === 'createSource') sources.set(targetId, { detuneCents: number });
+    // A source's first use sets its detune. The fake bank has no filter and no pitch envelope.
+    if (name === 'setValue' && targetId.endsWith('.detune')) {
+      sources.set(targetId.replace('.detune', ''), { detuneCents: number });
+    }
     if (name === 'setTarget' && !source) targetsByParameterId.set(targetId, number);
     if (name === 'connect' && otherId.endsWith('.detune')) {
       const modulatedSource = sources.get(otherId.replace('.detune', ''));

@@ -77,9 +77,9 @@ export function createRecordingAudioGraph(
 
   class AudioBufferSourceNode extends Node {
     detune = new Parameter(`${this.id}.detune`);
-    constructor(_context: unknown, options: { detune: number }) {
+    constructor() {
       super();
-      this.record('createSource', options.detune);
+      this.record('createSource');
     }
     set buffer(buffer: Buffer) {
       this.record('setBuffer', buffer.id);
@@ -103,9 +103,11 @@ export function createRecordingAudioGraph(
 
   class BiquadFilterNode extends Node {
     detune = new Parameter(`${this.id}.detune`);
-    constructor(_context: unknown, options: { frequency: number; Q: number }) {
+    frequency = new Parameter(`${this.id}.frequency`);
+    Q = new Parameter(`${this.id}.Q`);
+    constructor() {
       super();
-      this.record('createFilter', options.frequency, options.Q);
+      this.record('createFilter');
     }
   }
 

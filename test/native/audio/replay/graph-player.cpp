@@ -88,14 +88,10 @@ void GraphPlayer::applyCreation(const Command &command) {
                 buffers_[id]->getChannel(0)->span().begin());
   } else if (name == "createSource") {
     AudioBufferSourceOptions options{BaseAudioBufferSourceOptions{}};
-    options.detune = getNumber(command, 0);
     const auto node = context_->createBufferSource(options);
     addNode(id, node, {node->getDetuneParam(), node->getPlaybackRateParam()});
   } else if (name == "createFilter") {
-    BiquadFilterOptions options;
-    options.frequency = getNumber(command, 0);
-    options.Q = getNumber(command, 1);
-    const auto node = context_->createBiquadFilter(options);
+    const auto node = context_->createBiquadFilter(BiquadFilterOptions{});
     addNode(id, node,
             {node->getFrequencyParam(), node->getDetuneParam(),
              node->getQParam(), node->getGainParam()});
@@ -210,8 +206,12 @@ GraphPlayer::getParameter(const std::string &parameterId) const {
       nodes_.at(parameterId.substr(0, parameterId.find('.'))).get();
   if (auto *gain = dynamic_cast<GainNode *>(node))
     return gain->getGainParam();
-  if (auto *filter = dynamic_cast<BiquadFilterNode *>(node))
-    return filter->getDetuneParam();
+  if (auto *filter = dynamic_cast<BiquadFilterNode *>(node)) {
+    if (parameterId.ends_with(".frequency"))
+      return filter->getFrequencyParam();
+    return parameterId.ends_with(".Q") ? filter->getQParam()
+                                       : filter->getDetuneParam();
+  }
   return dynamic_cast<AudioBufferSourceNode &>(*node).getDetuneParam();
 }
 

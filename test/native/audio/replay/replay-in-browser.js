@@ -19,8 +19,8 @@ globalThis.replayCommands = async function replayCommands(commands, sampleRate) 
       buffer.copyToChannel(frames, 0);
       return buffer;
     },
-    createSource: ([detune]) => new AudioBufferSourceNode(context, { detune }),
-    createFilter: ([frequency, Q]) => new BiquadFilterNode(context, { frequency, Q }),
+    createSource: () => new AudioBufferSourceNode(context),
+    createFilter: () => new BiquadFilterNode(context),
     createGain: ([gain, channelCount, channelCountMode]) =>
       new GainNode(context, { gain, channelCount, channelCountMode }),
     createPanner: ([pan]) => new StereoPannerNode(context, { pan }),
