@@ -38,7 +38,7 @@ export const PLAY_FLOWS: Flow[] = [
       {
         name: 'play-hold',
         runSteps: createTapStep('chord-latch-button', 'arp-button', 'metronome-button'),
-        prepareCapture: createTapStep('chord-pad-4'),
+        prepareCapture: createTapStep('chord-pad-5', 'chord-pad-4'),
       },
       {
         name: 'play-recording',

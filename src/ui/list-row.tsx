@@ -1,14 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from './text';
-import { colors, radii, spacing } from './tokens';
+import { colors, LARGE_FONT_SCALE, radii, spacing } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
 export interface ListRowProps extends Partial<Omit<TouchableProps, 'children'>> {
   title: string;
   subtitle?: string;
+  /** A decoration, left out when large text needs the width. */
   icon?: LucideIcon;
   /** In place of `icon`: a picture or an avatar. */
   leading?: ReactNode;
@@ -28,9 +29,10 @@ export function ListRow({
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const content = (
     <>
-      {Icon ? <Icon aria-hidden size={22} color={colors.text} /> : leading}
+      {Icon && !hasLargeText ? <Icon aria-hidden size={22} color={colors.text} /> : leading}
       <View style={styles.texts}>
         <Text variant="label">{title}</Text>
         {subtitle ? (

@@ -12,11 +12,13 @@ interface NumeralProps {
 }
 
 const SUFFIX_SCALE = 0.55;
+/** Approximate advance widths in the numeral font. */
+const GLYPH_WIDTHS_EM: Record<string, number> = { I: 0.42, V: 0.74, i: 0.32, '♭': 0.42 };
+const DEFAULT_GLYPH_WIDTH_EM = 0.58;
 
 /** A Roman numeral with its suffix raised. The enclosing control names it for screen readers. */
 export function Numeral({ numeral, fontSize, color = colors.text }: NumeralProps): ReactElement {
-  // The degree sign is a raised glyph already.
-  const isSuffixRaised = numeral.suffix !== '' && numeral.suffix !== '°';
+  const isSuffixRaised = hasRaisedSuffix(numeral);
   return (
     <View aria-hidden style={styles.row}>
       <Text allowFontScaling={false} color={color} style={[styles.numeral, { fontSize }]}>
@@ -33,6 +35,29 @@ export function Numeral({ numeral, fontSize, color = colors.text }: NumeralProps
       )}
     </View>
   );
+}
+
+/** Returns the largest font size, up to `maxFontSize`, at which `numeral` fits in `width`. */
+export function fitNumeralFontSize(
+  numeral: Chord['numeral'],
+  width: number,
+  maxFontSize: number,
+): number {
+  const suffixScale = hasRaisedSuffix(numeral) ? SUFFIX_SCALE : 1;
+  const widthEm = estimateWidthEm(numeral.base) + estimateWidthEm(numeral.suffix) * suffixScale;
+  return Math.min(maxFontSize, width / widthEm);
+}
+
+function estimateWidthEm(text: string): number {
+  return [...text].reduce(
+    (sum, glyph) => sum + (GLYPH_WIDTHS_EM[glyph] ?? DEFAULT_GLYPH_WIDTH_EM),
+    0,
+  );
+}
+
+function hasRaisedSuffix({ suffix }: Chord['numeral']): boolean {
+  // The degree sign is a raised glyph already.
+  return suffix !== '' && suffix !== '°';
 }
 
 /** Returns the text of a `Numeral`, for the name of its control. The suffix is a word of its own. */

@@ -46,6 +46,7 @@ export function SegmentedControl<Value extends string | number>({
             style={[
               styles.segment,
               hasLargeText ? styles.fittedSegment : styles.equalSegment,
+              hasLargeText && options.length === 4 && styles.halfRowSegment,
               isSelected && styles.selectedSegment,
             ]}
           >
@@ -79,6 +80,7 @@ const styles = StyleSheet.create({
   },
   equalSegment: { flexBasis: 0 },
   fittedSegment: { paddingHorizontal: spacing.medium },
+  halfRowSegment: { minWidth: '50%' },
   label: { fontSize: 14, textAlign: 'center' },
   selectedSegment: { backgroundColor: colors.text },
 });

@@ -5,6 +5,8 @@ interface WindowSize {
   height: number;
 }
 
+export const SHEET_TRANSITION_MS = 200;
+
 const MIN_WIDE_WINDOW_WIDTH = 600;
 const MIN_PANEL_WIDTH = 340;
 const MAX_PANEL_WIDTH = 400;

@@ -14,10 +14,10 @@ import Animated, { Easing, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { useEscapeKey } from './key-bindings';
-import { getSheetWidth, isWideWindow } from './sheet-layout';
+import { getSheetWidth, isWideWindow, SHEET_TRANSITION_MS } from './sheet-layout';
 import { returnToPlay, useSheetNavigation, type SheetNavigation } from './sheet-navigation';
 import { Text } from './text';
-import { colors, spacing } from './tokens';
+import { spacing } from './tokens';
 
 interface SheetProps {
   title: string;
@@ -29,8 +29,9 @@ interface SheetProps {
   children: ReactNode;
 }
 
-// It rises rather than moving sideways: in a browser, a slider reads its x position once, on mount.
-const SLIDE_IN = FadeInDown.duration(200).easing(Easing.ease);
+// The content follows `SheetBackdrop` in. It rises rather than moving sideways: in a browser, a
+// slider reads its x position once, on mount.
+const CONTENT_ENTRANCE = FadeInDown.duration(SHEET_TRANSITION_MS).easing(Easing.ease);
 const SHORT_WINDOW_HEIGHT = 480;
 
 /** The frame of every screen but Play: full-screen, or a panel beside Play in a wide window. */
@@ -57,12 +58,8 @@ export function Sheet({
 
   return (
     <Animated.View
-      entering={navigation.hasParentSheet || navigation.isReturning ? undefined : SLIDE_IN}
-      style={[
-        styles.sheet,
-        isSidePanel && styles.sidePanel,
-        { width: getSheetWidth(windowSize, insets) },
-      ]}
+      entering={navigation.hasParentSheet || navigation.isReturning ? undefined : CONTENT_ENTRANCE}
+      style={[styles.sheet, { width: getSheetWidth(windowSize, insets) }]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
@@ -154,12 +151,7 @@ function SheetScrollView({
 }
 
 const styles = StyleSheet.create({
-  sheet: { position: 'absolute', top: 0, right: 0, bottom: 0, backgroundColor: colors.background },
-  sidePanel: {
-    borderLeftWidth: 1,
-    borderColor: colors.raised,
-    boxShadow: `-12px 0 32px ${colors.scrim}`,
-  },
+  sheet: { position: 'absolute', top: 0, right: 0, bottom: 0 },
   fill: { flex: 1 },
   panel: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   header: {

@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SheetBackdrop } from '../../ui/sheet-backdrop';
 import { getSheetWidth } from '../../ui/sheet-layout';
 import { createKeyHandlers } from '../keyboard/key-handlers';
 import { openSheet } from '../open-sheet';
@@ -12,7 +13,7 @@ import { useTourPhase } from '../tour/use-tour-phase';
 import { useProxySelector } from '../use-proxy-selector';
 import { GuideBar } from './accompaniment/guide-bar';
 import { PlayAlongBar } from './accompaniment/play-along-bar';
-import { computePlayLayout } from './layout/play-layout';
+import { computePlayLayout, fitPanelsBesideSheet } from './layout/play-layout';
 import { LiveTheoryPanel } from './live-theory-panel';
 import { PadsView } from './pads/pads-view';
 import { StripView } from './strip/strip-view';
@@ -47,6 +48,8 @@ export function PlayScreen(): ReactElement {
   );
   const litRects = useMemo(() => tourPhase && getLitRects(tourPhase, layout), [tourPhase, layout]);
   const coveredX = isSheetOpen ? width - getSheetWidth({ width, height }, insets) : Infinity;
+  const fittedLayout = useMemo(() => fitPanelsBesideSheet(layout, coveredX), [layout, coveredX]);
+  const { accompanimentBar, theoryPanel } = fittedLayout;
 
   useEffect(() => platform.acquireWakeLock(), [platform]);
   useEffect(
@@ -60,29 +63,32 @@ export function PlayScreen(): ReactElement {
   useEffect(() => instrument.releaseHeldNotes, [instrument, width, height]);
 
   return (
-    <TouchSurface coveredX={coveredX} enabledRects={litRects}>
-      <View
-        accessible
-        role="heading"
-        aria-label="Play"
-        aria-hidden={isSheetOpen}
-        style={styles.heading}
-      />
-      {/* First in the focus order, and drawn on top by its layer. */}
-      {tourPhase && litRects && (
-        <TourOverlay phase={tourPhase} layout={layout} litRects={litRects} />
-      )}
-      <TopBar layout={layout} onToggleTheoryPanel={toggleTheoryPanel} />
-      {layout.accompanimentBar &&
-        (progression ? (
-          <GuideBar rect={layout.accompanimentBar} progression={progression} />
-        ) : (
-          <PlayAlongBar rect={layout.accompanimentBar} />
-        ))}
-      {layout.theoryPanel && <LiveTheoryPanel rect={layout.theoryPanel} />}
-      <PadsView layout={layout} />
-      <StripView rect={layout.strip} />
-    </TouchSurface>
+    <>
+      <TouchSurface coveredX={coveredX} enabledRects={litRects}>
+        <View
+          accessible
+          role="heading"
+          aria-label="Play"
+          aria-hidden={isSheetOpen}
+          style={styles.heading}
+        />
+        {/* First in the focus order, and drawn on top by its layer. */}
+        {tourPhase && litRects && (
+          <TourOverlay phase={tourPhase} layout={layout} litRects={litRects} />
+        )}
+        <TopBar layout={fittedLayout} onToggleTheoryPanel={toggleTheoryPanel} />
+        {accompanimentBar &&
+          (progression ? (
+            <GuideBar rect={accompanimentBar} progression={progression} />
+          ) : (
+            <PlayAlongBar rect={accompanimentBar} />
+          ))}
+        {theoryPanel && <LiveTheoryPanel rect={theoryPanel} />}
+        <PadsView layout={layout} />
+        <StripView rect={layout.strip} />
+      </TouchSurface>
+      <SheetBackdrop isOpen={isSheetOpen} />
+    </>
   );
 }
 

@@ -1,26 +1,27 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Chord } from '../../theory/chords';
-import { Numeral } from '../../ui/numeral';
+import { fitNumeralFontSize, Numeral } from '../../ui/numeral';
 import { colors, getDegreePalette, spacing } from '../../ui/tokens';
 
-export const STEP_CHIP_WIDTH = 46;
+const DEFAULT_WIDTH = 46;
 
 /** One bar of a progression, as a numeral in its degree's colour. */
 export function StepChip({
   chord,
   isHighlighted = false,
+  width = DEFAULT_WIDTH,
 }: {
   chord: Chord;
   isHighlighted?: boolean;
+  width?: number;
 }): ReactElement {
   const { vivid, tint } = getDegreePalette(chord.specification.degree);
-  const { base, suffix } = chord.numeral;
   return (
-    <View style={[styles.chip, { backgroundColor: isHighlighted ? vivid : tint }]}>
+    <View style={[styles.chip, { width, backgroundColor: isHighlighted ? vivid : tint }]}>
       <Numeral
         numeral={chord.numeral}
-        fontSize={base.length + suffix.length > 4 ? 11 : 16}
+        fontSize={fitNumeralFontSize(chord.numeral, width - spacing.small, 18)}
         color={isHighlighted ? colors.inverseText : vivid}
       />
     </View>
@@ -29,7 +30,6 @@ export function StepChip({
 
 const styles = StyleSheet.create({
   chip: {
-    width: STEP_CHIP_WIDTH,
     height: 32,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,76 +1,38 @@
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
-import { colors } from '../../ui/tokens';
-import { LAYERS } from '../play/surface/pointer-tracker';
-import { useSurface } from '../play/surface/surface-context';
-import type { HintPath } from './tour-layout';
+import type { ReactElement } from 'react';
+import { getElement } from '../../base/get-element';
+import type { PlayLayout } from '../play/layout/play-layout';
+import type { Point } from '../play/layout/rect';
+import { PressHint } from './press-hint';
+import { SlideHint } from './slide-hint';
+import type { TourPhase } from './use-tour-phase';
 
-const HALO_DIAMETER = 56;
-const DOT_DIAMETER = 30;
-const SLIDE_DURATION_MS = 2200;
-const PULSE_DURATION_MS = 1300;
-/** Where a hint rests under Reduce Motion. */
-const STATIC_PROGRESS = 0.5;
-
-/** A fingertip that shows the slide, or a ring that pulses on the control to press. */
-export function GestureHint({ start, end }: HintPath): ReactElement {
-  const { isMotionReduced } = useSurface();
-  const isSlide = start.x !== end.x || start.y !== end.y;
-  const progress = useSharedValue(0);
-
-  useEffect(() => {
-    progress.set(isMotionReduced ? STATIC_PROGRESS : 0);
-    if (isMotionReduced) return;
-    const duration = isSlide ? SLIDE_DURATION_MS : PULSE_DURATION_MS;
-    progress.set(withRepeat(withTiming(1, { duration, easing: Easing.inOut(Easing.quad) }), -1));
-  }, [progress, isMotionReduced, isSlide]);
-
-  const animatedStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.get(), [0, 0.1, 0.85, 1], [0, 1, 1, 0]),
-    transform: [
-      { translateX: interpolate(progress.get(), [0, 1], [start.x, end.x]) },
-      { translateY: interpolate(progress.get(), [0, 1], [start.y, end.y]) },
-      { scale: isSlide ? 1 : interpolate(progress.get(), [0, 1], [1.35, 0.85]) },
-    ],
-  }));
-
-  return (
-    <Animated.View
-      testID="tour-hint"
-      style={[styles.halo, isSlide ? styles.filledHalo : styles.ring, animatedStyle]}
-    >
-      {isSlide && <View style={styles.dot} />}
-    </Animated.View>
-  );
+interface GestureHintProps {
+  phase: TourPhase;
+  layout: PlayLayout;
 }
 
-const styles = StyleSheet.create({
-  halo: {
-    position: 'absolute',
-    zIndex: LAYERS.overlay,
-    left: -HALO_DIAMETER / 2,
-    top: -HALO_DIAMETER / 2,
-    width: HALO_DIAMETER,
-    height: HALO_DIAMETER,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: HALO_DIAMETER / 2,
-    pointerEvents: 'none',
-  },
-  filledHalo: { backgroundColor: 'rgba(255, 255, 255, 0.28)' },
-  ring: { borderWidth: 4, borderColor: colors.text },
-  dot: {
-    width: DOT_DIAMETER,
-    height: DOT_DIAMETER,
-    borderRadius: DOT_DIAMETER / 2,
-    backgroundColor: '#ffffff',
-  },
-});
+/** Shows the gesture that `phase` asks for. */
+export function GestureHint({ phase, layout }: GestureHintProps): ReactElement | null {
+  const { strip, pads, topBar } = layout;
+  const getStripPoint = (xRatio: number, yRatio: number): Point => ({
+    x: strip.x + strip.width * xRatio,
+    y: strip.y + strip.height * yRatio,
+  });
+  switch (phase) {
+    case 'slide':
+      return <SlideHint start={getStripPoint(0.15, 0.45)} end={getStripPoint(0.85, 0.45)} />;
+    case 'modulation':
+      return <SlideHint start={getStripPoint(0.5, 0.8)} end={getStripPoint(0.5, 0.12)} />;
+    case 'chord':
+    case 'arpeggioOn':
+      return <PressHint rect={getElement(pads.pads, 0).pad} />;
+    case 'arpeggio':
+      return <PressHint rect={topBar.arpeggiator} />;
+    case 'record':
+      return <PressHint rect={topBar.record} />;
+    case 'playback':
+      return <PressHint rect={topBar.recordings} />;
+    case 'recording':
+      return null;
+  }
+}

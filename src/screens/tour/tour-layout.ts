@@ -1,5 +1,4 @@
 import { clampNumber } from '../../base/clamp-number';
-import { getElement } from '../../base/get-element';
 import { MIN_TOUCH_TARGET, spacing } from '../../ui/tokens';
 import type { PlayLayout } from '../play/layout/play-layout';
 import {
@@ -7,29 +6,23 @@ import {
   expandRect,
   getBottom,
   getCenter,
-  type Point,
   type Rect,
 } from '../play/layout/rect';
 import type { TourPhase } from './use-tour-phase';
 
 export interface TourCardLayout {
   card: Rect;
+  /** Whether the buttons are beside the text rather than beneath it. */
+  isWide: boolean;
   text: Rect;
   secondaryButton: Rect;
   primaryButton: Rect;
 }
 
-/** A hint travels from `start` to `end`; where they are equal it pulses in place. */
-export interface HintPath {
-  start: Point;
-  end: Point;
-}
-
 const MAX_CARD_WIDTH = 660;
-/** A card at least this wide has its buttons beside its text, and a narrower one beneath it. */
 const MIN_WIDE_CARD_WIDTH = 500;
 const CARD_PADDING = 16;
-const BUTTON_WIDTH = 80;
+const BUTTON_WIDTH = 86;
 
 /** Returns the areas that stay bright and playable. */
 export function getLitRects(phase: TourPhase, { strip, pads, topBar }: PlayLayout): Rect[] {
@@ -51,34 +44,6 @@ export function getLitRects(phase: TourPhase, { strip, pads, topBar }: PlayLayou
   }
 }
 
-export function getHintPath(
-  phase: TourPhase,
-  { strip, pads, topBar }: PlayLayout,
-): HintPath | null {
-  const getStripPoint = (xRatio: number, yRatio: number): Point => ({
-    x: strip.x + strip.width * xRatio,
-    y: strip.y + strip.height * yRatio,
-  });
-  const pulseAt = (rect: Rect): HintPath => ({ start: getCenter(rect), end: getCenter(rect) });
-  switch (phase) {
-    case 'slide':
-      return { start: getStripPoint(0.15, 0.45), end: getStripPoint(0.85, 0.45) };
-    case 'modulation':
-      return { start: getStripPoint(0.5, 0.8), end: getStripPoint(0.5, 0.12) };
-    case 'chord':
-    case 'arpeggioOn':
-      return pulseAt(getElement(pads.pads, 0).pad);
-    case 'arpeggio':
-      return pulseAt(topBar.arpeggiator);
-    case 'record':
-      return pulseAt(topBar.record);
-    case 'playback':
-      return pulseAt(topBar.recordings);
-    case 'recording':
-      return null;
-  }
-}
-
 /** Puts the card over whichever of the pads and the strip the phase does not use. */
 export function layOutTourCard(
   phase: TourPhase,
@@ -87,10 +52,10 @@ export function layOutTourCard(
 ): TourCardLayout {
   const width = Math.min(content.width, MAX_CARD_WIDTH);
   const isWide = width >= MIN_WIDE_CARD_WIDTH;
-  const textHeight = Math.round((isWide ? 72 : 88) * fontScale);
+  const textHeight = Math.round((isWide ? 78 : 80) * fontScale);
   const height = isWide
     ? textHeight + 2 * spacing.medium
-    : textHeight + MIN_TOUCH_TARGET + 2 * CARD_PADDING;
+    : textHeight + spacing.medium + MIN_TOUCH_TARGET + 2 * CARD_PADDING;
 
   const arePadsLit = phase === 'chord' || phase === 'arpeggio' || phase === 'arpeggioOn';
   const preferredY = arePadsLit
@@ -119,5 +84,5 @@ export function layOutTourCard(
     height: textHeight,
   };
 
-  return { card, text, secondaryButton, primaryButton };
+  return { card, isWide, text, secondaryButton, primaryButton };
 }

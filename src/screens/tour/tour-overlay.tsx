@@ -13,7 +13,7 @@ import { useHitRegion } from '../play/surface/surface-context';
 import { MAX_SURFACE_FONT_SCALE, SurfaceText } from '../play/surface/surface-text';
 import { useServices } from '../services-context';
 import { GestureHint } from './gesture-hint';
-import { getHintPath, layOutTourCard } from './tour-layout';
+import { layOutTourCard } from './tour-layout';
 import { TourScrim } from './tour-scrim';
 import { getTourText } from './tour-text';
 import type { TourPhase } from './use-tour-phase';
@@ -32,12 +32,11 @@ export function TourOverlay({ phase, layout, litRects }: TourOverlayProps): Reac
   const { step, isStepDone } = useSnapshot(tour.state);
   const { fontScale } = useWindowDimensions();
   const { title, detail } = getTourText(phase, useKeyLabels());
-  const { card, text, secondaryButton, primaryButton } = layOutTourCard(
+  const { card, isWide, text, secondaryButton, primaryButton } = layOutTourCard(
     phase,
     layout,
     clampNumber(fontScale, 1, MAX_SURFACE_FONT_SCALE),
   );
-  const hintPath = getHintPath(phase, layout);
   const stepIndex = step ? TOUR_STEPS.indexOf(step) : 0;
   const isLastStep = stepIndex === TOUR_STEPS.length - 1;
   const spokenText = `Step ${stepIndex + 1} of ${TOUR_STEPS.length}. ${title}. ${detail}`;
@@ -53,13 +52,13 @@ export function TourOverlay({ phase, layout, litRects }: TourOverlayProps): Reac
   return (
     <>
       <TourScrim litRects={litRects} />
-      {hintPath && !isStepDone && <GestureHint key={phase} {...hintPath} />}
+      {!isStepDone && <GestureHint key={phase} phase={phase} layout={layout} />}
       <View testID="tour" style={[getRectStyle(card), styles.card]}>
         <View
           accessible
           role="status"
           aria-label={spokenText}
-          style={[getRectStyle(text, card), styles.text]}
+          style={[getRectStyle(text, card), styles.text, isWide && styles.centeredText]}
         >
           <View style={styles.dots}>
             {TOUR_STEPS.map((dotStep, index) => (
@@ -141,8 +140,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
     boxShadow: `0 8px 32px ${colors.scrim}`,
   },
-  text: { justifyContent: 'center', gap: 2 },
-  dots: { flexDirection: 'row', gap: 4, marginBottom: 2 },
+  text: { gap: 2 },
+  centeredText: { justifyContent: 'center' },
+  dots: { flexDirection: 'row', gap: 4, marginBottom: 4 },
   dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: '#c4c2bd' },
   reachedDot: { backgroundColor: colors.inverseText },
   currentDot: { width: 20 },

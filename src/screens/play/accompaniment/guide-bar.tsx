@@ -7,19 +7,16 @@ import { useSnapshot } from 'valtio';
 import { getElement } from '../../../base/get-element';
 import type { Progression } from '../../../theory/progressions';
 import { formatNumeralLabel } from '../../../ui/numeral';
-import { colors, MIN_TOUCH_TARGET, spacing } from '../../../ui/tokens';
+import { colors, spacing } from '../../../ui/tokens';
 import { openSheet } from '../../open-sheet';
-import { STEP_CHIP_WIDTH, StepChip } from '../../progressions/step-chip';
+import { StepChip } from '../../progressions/step-chip';
 import { useServices } from '../../services-context';
 import { useProxySelector } from '../../use-proxy-selector';
-import { createRectAllocator, type Rect } from '../layout/rect';
+import { CHIP_GAP, layOutGuideBar } from '../layout/guide-bar-layout';
+import type { Rect } from '../layout/rect';
 import { BarButton } from '../top-bar/bar-button';
 import { SurfaceButton } from '../surface/surface-button';
 import { SurfaceText } from '../surface/surface-text';
-
-const LOOP_BUTTON_WIDTH = 134;
-const NAME_WIDTH = 150;
-const CHIP_GAP = 4;
 
 /** The chosen progression's steps, with "Play it for me". */
 export function GuideBar({
@@ -34,15 +31,9 @@ export function GuideBar({
   const chords = useProxySelector(padChords.state, (state) => state.chords);
   const stepChords = progression.steps.map(({ degree }) => getElement(chords, degree - 1));
 
-  const bar = createRectAllocator(rect, spacing.small);
-  const closeRect = bar.takeRight(MIN_TOUCH_TARGET);
-  const loopRect = bar.takeRight(LOOP_BUTTON_WIDTH);
-  const stepsRect = bar.getRemainder();
-  const chipCapacity = Math.floor(
-    (stepsRect.width - spacing.medium) / (STEP_CHIP_WIDTH + CHIP_GAP),
-  );
-  const hasRoomForName =
-    stepsRect.width - stepChords.length * (STEP_CHIP_WIDTH + CHIP_GAP) >= NAME_WIDTH;
+  const { closeRect, loopRect, hasLoopLabel, stepsRect, chipCapacity, chipWidth, hasRoomForName } =
+    layOutGuideBar(rect, stepChords.length);
+  const loopLabel = isLooping ? 'Stop' : 'Play it for me';
 
   // The loop highlights the chord that it is playing; otherwise it is the one to play next.
   const highlightedIndex = isLooping
@@ -60,15 +51,14 @@ export function GuideBar({
         onPress={() => openSheet('/progressions')}
         style={styles.steps}
       >
-        {stepChords
-          .slice(firstVisibleIndex, firstVisibleIndex + chipCapacity)
-          .map((chord, index) => (
-            <StepChip
-              key={index}
-              chord={chord}
-              isHighlighted={firstVisibleIndex + index === highlightedIndex}
-            />
-          ))}
+        {visibleChords.map((chord, index) => (
+          <StepChip
+            key={index}
+            chord={chord}
+            width={chipWidth}
+            isHighlighted={firstVisibleIndex + index === highlightedIndex}
+          />
+        ))}
         {hasRoomForName && (
           <SurfaceText color={colors.secondaryText} style={styles.name}>
             {progression.name}
@@ -77,7 +67,8 @@ export function GuideBar({
       </SurfaceButton>
       <BarButton
         testID="guide-loop-button"
-        label={isLooping ? 'Stop' : 'Play it for me'}
+        label={hasLoopLabel ? loopLabel : undefined}
+        accessibilityLabel={loopLabel}
         icon={isLooping ? Square : Play}
         isOn={isLooping}
         rect={loopRect}

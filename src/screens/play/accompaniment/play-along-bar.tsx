@@ -7,6 +7,8 @@ import { useServices } from '../../services-context';
 import { useProxySelector } from '../../use-proxy-selector';
 import { CaptionedValue } from '../captioned-value';
 import { createRectAllocator, getRectStyle, type Rect } from '../layout/rect';
+import { LAYERS } from '../surface/pointer-tracker';
+import { useIsReachable } from '../surface/surface-context';
 import { BarButton } from '../top-bar/bar-button';
 
 const STOP_BUTTON_WIDTH = 92;
@@ -20,11 +22,13 @@ export function PlayAlongBar({ rect }: { rect: Rect }): ReactElement {
   );
   const bar = createRectAllocator(rect, spacing.small);
   const stopRect = bar.takeRight(STOP_BUTTON_WIDTH);
+  const isReachable = useIsReachable(rect, LAYERS.instrument);
 
   return (
     <>
       <View
         accessible
+        aria-hidden={!isReachable}
         testID="play-along-bar"
         style={[getRectStyle(bar.getRemainder()), styles.card]}
       >

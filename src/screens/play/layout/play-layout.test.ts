@@ -1,4 +1,9 @@
-import { computePlayLayout, type PlayLayout, type PlayLayoutOptions } from './play-layout';
+import {
+  computePlayLayout,
+  fitPanelsBesideSheet,
+  type PlayLayout,
+  type PlayLayoutOptions,
+} from './play-layout';
 import { getBottom, getRight, type Rect } from './rect';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -88,5 +93,26 @@ describe.each(DEVICES)('$width × $height', (device) => {
 
   test('the strip is clear of the back-gesture zones', () => {
     expect(computeLayout({ ...device, edgeGestureWidth: 24 }).strip.x).toBeGreaterThanOrEqual(24);
+  });
+});
+
+describe('beside a sheet', () => {
+  const layout = computeLayout({
+    width: 667,
+    height: 375,
+    insets: NO_INSETS,
+    hasAccompanimentBar: true,
+    isTheoryPanelOpen: true,
+  });
+
+  test('the readout and the panels end before a side sheet', () => {
+    const { topBar, accompanimentBar, theoryPanel } = fitPanelsBesideSheet(layout, 327);
+
+    const rects = [topBar.readout, accompanimentBar, theoryPanel];
+    expect(rects.map((rect) => rect && getRight(rect))).toEqual([319, 319, 319]);
+  });
+
+  test('a full-screen sheet changes nothing', () => {
+    expect(fitPanelsBesideSheet(layout, 0)).toBe(layout);
   });
 });

@@ -70,6 +70,21 @@ export function computePlayLayout(options: PlayLayoutOptions): PlayLayout {
   return { formFactor, content, topBar, accompanimentBar, theoryPanel, pads, strip };
 }
 
+/** Narrows the readout and the full-width panels so that a sheet from `coveredX` cuts no text. */
+export function fitPanelsBesideSheet(layout: PlayLayout, coveredX: number): PlayLayout {
+  if (coveredX <= layout.content.x) return layout;
+  const fitRect = (rect: Rect): Rect => ({
+    ...rect,
+    width: clampNumber(coveredX - GAP - rect.x, 0, rect.width),
+  });
+  return {
+    ...layout,
+    topBar: { ...layout.topBar, readout: fitRect(layout.topBar.readout) },
+    accompanimentBar: layout.accompanimentBar && fitRect(layout.accompanimentBar),
+    theoryPanel: layout.theoryPanel && fitRect(layout.theoryPanel),
+  };
+}
+
 export function isTabletSize({ width, height }: { width: number; height: number }): boolean {
   return width >= MIN_TABLET_WIDTH && height >= MIN_TABLET_HEIGHT;
 }

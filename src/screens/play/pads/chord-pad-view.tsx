@@ -5,7 +5,7 @@ import { clampNumber } from '../../../base/clamp-number';
 import { DEFAULT_VELOCITY } from '../../../midi/events';
 import type { Chord } from '../../../theory/chords';
 import { formatSpokenText } from '../../../theory/note-names';
-import { formatNumeralLabel, Numeral } from '../../../ui/numeral';
+import { fitNumeralFontSize, formatNumeralLabel, Numeral } from '../../../ui/numeral';
 import { colors, getDegreePalette, radii, spacing } from '../../../ui/tokens';
 import { useServices } from '../../services-context';
 import { useProxySelector } from '../../use-proxy-selector';
@@ -22,6 +22,8 @@ interface ChordPadViewProps {
   rect: Rect;
   keyLabel: string | undefined;
 }
+
+const NUMERAL_LINE_HEIGHT = 1.16;
 
 export const ChordPadView = memo(function ChordPadView({
   chord,
@@ -43,6 +45,7 @@ export const ChordPadView = memo(function ChordPadView({
   const fadeStyle = useReleaseFade(isSounding);
   const { vivid } = getDegreePalette(degree);
   const name = `${formatSpokenText(chord.description)}, chord ${degree}, ${formatNumeralLabel(chord)} ${chord.symbol}`;
+  const maxNumeralFontSize = Math.min(rect.height * 0.44, 44);
   const tagText = (isNext && 'Next') || (isLatched && 'Held');
 
   return (
@@ -54,7 +57,6 @@ export const ChordPadView = memo(function ChordPadView({
       isOn={isSounding}
       annotations={
         <>
-          {' '}
           {keyLabel !== undefined && <KeyCap label={keyLabel} style={styles.keyCap} />}
           {tagText && (
             <View style={styles.tag}>
@@ -80,14 +82,18 @@ export const ChordPadView = memo(function ChordPadView({
         ]}
       />
       {isNext && <View style={[StyleSheet.absoluteFill, styles.shape, styles.nextOutline]} />}
-      <Numeral
-        numeral={chord.numeral}
-        fontSize={getNumeralFontSize(chord, rect)}
-        color={colors.inverseText}
-      />
+      {/* A fixed height keeps the names of all pads on one line when a numeral has shrunk. */}
+      <View style={[styles.numeralLine, { height: maxNumeralFontSize * NUMERAL_LINE_HEIGHT }]}>
+        <Numeral
+          numeral={chord.numeral}
+          fontSize={fitNumeralFontSize(chord.numeral, rect.width * 0.8, maxNumeralFontSize)}
+          color={colors.inverseText}
+        />
+      </View>
       <SurfaceText
+        maxFontSizeMultiplier={1.15}
         color={colors.inverseText}
-        style={{ fontSize: clampNumber(Math.min(rect.height * 0.2, rect.width * 0.22), 12, 19) }}
+        style={{ fontSize: clampNumber(Math.min(rect.height * 0.2, rect.width * 0.21), 12, 19) }}
       >
         {chord.symbol}
       </SurfaceText>
@@ -95,23 +101,17 @@ export const ChordPadView = memo(function ChordPadView({
   );
 });
 
-/** Shrinks a long numeral such as ♭VIImaj7 to the pad's width. */
-function getNumeralFontSize(chord: Chord, rect: Rect): number {
-  const { base, suffix } = chord.numeral;
-
-  const widthInEm = base.length * 0.5 + suffix.length * 0.33;
-  return Math.min(rect.height * 0.44, 44, (rect.width - spacing.large) / widthInEm);
-}
-
 const styles = StyleSheet.create({
   shape: { borderRadius: 4, borderTopLeftRadius: radii.medium, borderTopRightRadius: radii.medium },
-  pad: { alignItems: 'center', justifyContent: 'center' },
+  pad: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 4 },
+  numeralLine: { justifyContent: 'flex-end' },
   highlight: { borderWidth: 3, backgroundColor: '#fffefa' },
   nextOutline: { borderWidth: 3, borderColor: colors.text },
   keyCap: { position: 'absolute', top: spacing.small, left: spacing.small },
   tag: {
     position: 'absolute',
-    top: -7,
+    top: -8,
+    right: -spacing.hairline,
     paddingHorizontal: spacing.small,
     borderRadius: radii.small,
     borderWidth: 1.5,

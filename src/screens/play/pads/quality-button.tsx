@@ -40,6 +40,7 @@ export function QualityButton({ chord, rect, isOpen, onPress }: QualityButtonPro
 const styles = StyleSheet.create({
   button: {
     gap: spacing.hairline,
+    paddingHorizontal: 4,
     borderRadius: radii.medium,
     borderTopLeftRadius: 4,
     borderTopRightRadius: 4,

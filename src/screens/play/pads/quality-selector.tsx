@@ -45,7 +45,7 @@ export function QualitySelector({ chord, layout, onClose }: QualitySelectorProps
   const { padChords } = useServices().instrument;
   const { scale, degree } = chord.specification;
   const { pad, qualityButton } = getElement(layout.pads.pads, degree - 1);
-  const { panelRect, optionRects } = layOutSelector(layout, pad);
+  const { panelRect, optionRects, resetRect } = layOutSelector(layout, pad);
   const palette = getDegreePalette(degree);
   const options = CHORD_QUALITY_IDS.map((quality) => ({
     quality,
@@ -93,13 +93,13 @@ export function QualitySelector({ chord, layout, onClose }: QualitySelectorProps
       <SurfaceButton
         testID="reset-chords-button"
         accessibilityLabel="Reset chords"
-        rect={getElement(optionRects, OPTION_COUNT - 1)}
+        rect={resetRect}
         layer={LAYERS.overlayButton}
         onPress={() => {
           padChords.resetQualities();
           onClose();
         }}
-        style={styles.option}
+        style={[styles.option, styles.reset]}
       >
         <RotateCcw aria-hidden size={16} color={colors.text} />
         <SurfaceText style={styles.detail}>Reset chords</SurfaceText>
@@ -111,10 +111,13 @@ export function QualitySelector({ chord, layout, onClose }: QualitySelectorProps
 function layOutSelector(
   { formFactor, content, pads }: PlayLayout,
   pad: Rect,
-): { panelRect: Rect; optionRects: Rect[] } {
+): { panelRect: Rect; optionRects: Rect[]; resetRect: Rect } {
   const columnCount = formFactor === 'portrait' ? 3 : 4;
   const rowCount = Math.ceil(OPTION_COUNT / columnCount);
-  const width = Math.min(columnCount * (OPTION_WIDTH + GAP) - GAP + 2 * PADDING, content.width);
+  const width =
+    formFactor === 'portrait'
+      ? content.width
+      : Math.min(columnCount * (OPTION_WIDTH + GAP) - GAP + 2 * PADDING, content.width);
   const height = rowCount * (OPTION_HEIGHT + GAP) - GAP + 2 * PADDING;
   const x = clampNumber(getCenter(pad).x - width / 2, content.x, getRight(content) - width);
   const y = Math.min(getBottom(pads.bounds) + GAP, getBottom(content) - height);
@@ -122,10 +125,19 @@ function layOutSelector(
   const optionRects = splitIntoRows(expandRect(panelRect, -PADDING), rowCount, GAP).flatMap((row) =>
     splitIntoColumns(row, columnCount, GAP),
   );
-  return { panelRect, optionRects };
+  // Reset takes the rest of the last row.
+  const resetCell = getElement(optionRects, OPTION_COUNT - 1);
+  const resetRect = { ...resetCell, width: getRight(panelRect) - PADDING - resetCell.x };
+  return { panelRect, optionRects, resetRect };
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: 'column', gap: spacing.hairline, borderRadius: radii.small },
+  option: {
+    flexDirection: 'column',
+    gap: spacing.hairline,
+    paddingHorizontal: 4,
+    borderRadius: radii.small,
+  },
+  reset: { borderWidth: 1, borderColor: colors.raised },
   detail: { fontSize: 12 },
 });

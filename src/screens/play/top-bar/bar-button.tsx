@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors } from '../../../ui/tokens';
+import { colors, spacing } from '../../../ui/tokens';
 import { SurfaceButton, type SurfaceButtonProps } from '../surface/surface-button';
 import { SurfaceText } from '../surface/surface-text';
 
@@ -23,7 +23,7 @@ export function BarButton({
   return (
     <SurfaceButton
       accessibilityLabel={accessibilityLabel ?? label ?? ''}
-      style={[buttonProps.isOn && styles.on, style]}
+      style={[styles.button, buttonProps.isOn && styles.on, style]}
       {...buttonProps}
     >
       {Icon && (
@@ -40,6 +40,7 @@ export function BarButton({
 }
 
 const styles = StyleSheet.create({
+  button: { paddingHorizontal: spacing.small },
   on: { backgroundColor: colors.text },
   label: { flexShrink: 1, fontSize: 14 },
 });

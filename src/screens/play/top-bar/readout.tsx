@@ -26,6 +26,8 @@ interface ReadoutProps {
 }
 
 const DOT_DIAMETER = 22;
+/** A sheet can leave the readout less than this, which holds only the title. */
+const MIN_DETAIL_WIDTH = 144;
 /** An estimate of the title's character width, to decide whether the dots fit beside it. */
 const TITLE_CHARACTER_WIDTH = 13;
 
@@ -50,6 +52,7 @@ export function Readout({
     ...tone,
     label: getNoteLabel(tone, tonality, noteLabels),
   }));
+  const isCompact = rect.width < MIN_DETAIL_WIDTH;
   const Chevron = isTheoryPanelOpen ? ChevronUp : ChevronDown;
 
   return (
@@ -64,17 +67,17 @@ export function Readout({
       aria-expanded={isTheoryPanelOpen}
       rect={rect}
       onPress={onPress}
-      style={[styles.readout, isCentered && styles.centered]}
+      style={[styles.readout, isCentered && styles.centered, isCompact && styles.compact]}
     >
       <View style={styles.line}>
         <SurfaceText
           maxFontSizeMultiplier={1.1}
           color={isSilent ? colors.secondaryText : colors.text}
-          style={[styles.title, (isSilent || title.length > 10) && styles.smallTitle]}
+          style={[styles.title, (isSilent || isCompact || title.length > 10) && styles.smallTitle]}
         >
           {isSilent ? 'Theory' : title}
         </SurfaceText>
-        {isSilent && <Chevron aria-hidden size={15} color={colors.secondaryText} />}
+        {isSilent && !isCompact && <Chevron aria-hidden size={15} color={colors.secondaryText} />}
         {dots.map((dot) => (
           <NoteDot
             key={dot.note}
@@ -85,14 +88,16 @@ export function Readout({
           />
         ))}
       </View>
-      <SurfaceText
-        variant="caption"
-        maxFontSizeMultiplier={1.1}
-        color={colors.secondaryText}
-        style={styles.detail}
-      >
-        {detail}
-      </SurfaceText>
+      {!isCompact && (
+        <SurfaceText
+          variant="caption"
+          maxFontSizeMultiplier={1.1}
+          color={colors.secondaryText}
+          style={styles.detail}
+        >
+          {detail}
+        </SurfaceText>
+      )}
     </SurfaceButton>
   );
 }
@@ -121,6 +126,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
     backgroundColor: 'transparent',
   },
+  compact: { paddingHorizontal: 0 },
   centered: { alignItems: 'center' },
   line: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%', minHeight: 27 },
   title: { flexShrink: 1, marginRight: 3, fontSize: 22 },

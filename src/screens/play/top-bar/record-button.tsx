@@ -25,7 +25,7 @@ export function RecordButton({ rect }: { rect: Rect }): ReactElement {
       rect={rect}
       keyLabel={getKeyLabel('Space')}
       onPress={recorder.toggleRecording}
-      style={isRecording && styles.recordingButton}
+      style={[styles.button, isRecording && styles.recordingButton]}
     >
       <View style={[styles.symbol, isRecording && styles.stopSymbol]} />
       <SurfaceText color={isRecording ? RECORDING_LABEL_COLOR : colors.text} style={styles.label}>
@@ -36,6 +36,7 @@ export function RecordButton({ rect }: { rect: Rect }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  button: { gap: 5, paddingHorizontal: 5 },
   recordingButton: { backgroundColor: colors.recording },
   symbol: { width: 11, height: 11, borderRadius: 6, backgroundColor: '#ff4d57' },
   stopSymbol: { borderRadius: 3, backgroundColor: RECORDING_LABEL_COLOR },

@@ -49,7 +49,7 @@ export function SoundsScreen(): ReactElement {
           testID="sound-search"
           label="Search sounds"
           isLabelHidden
-          placeholder="Search 128 sounds"
+          placeholder="Search sounds"
           icon={Search}
           value={query}
           onChangeText={setQuery}
