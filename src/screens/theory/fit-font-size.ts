@@ -6,6 +6,8 @@ const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
   [/[♭/fr()]/, 0.45],
 ];
 const DEFAULT_CHARACTER_WIDTH = 0.6;
+/** Android throws for a font size that is not positive. */
+const MIN_FONT_SIZE = 1;
 
 /**
  * Returns the largest font size up to `maxFontSize` at which `text` fits `width` on one line.
@@ -13,7 +15,7 @@ const DEFAULT_CHARACTER_WIDTH = 0.6;
  */
 export function fitFontSize(text: string, width: number, maxFontSize: number): number {
   const widthInEms = [...text].reduce((sum, character) => sum + getCharacterWidth(character), 0);
-  return Math.min(maxFontSize, width / widthInEms);
+  return Math.max(Math.min(maxFontSize, width / widthInEms), MIN_FONT_SIZE);
 }
 
 function getCharacterWidth(character: string): number {
