@@ -1,6 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   AccessibilityInfo,
   KeyboardAvoidingView,
@@ -35,16 +42,24 @@ const CONTENT_ENTRANCE = FadeInDown.duration(SHEET_TRANSITION_MS).easing(Easing.
 const SHORT_WINDOW_HEIGHT = 480;
 
 /** The frame of every screen but Play: full-screen, or a panel beside Play in a wide window. */
-export function Sheet({
+export function Sheet(props: SheetProps): ReactElement | null {
+  const navigation = useSheetNavigation();
+  // From Play, the first render is a transition, so that loops and a jam's guests keep sounding.
+  // From another sheet it is not, since Play would show through meanwhile.
+  const isShown = useDeferredValue(true, navigation.hasParentSheet || navigation.isReturning);
+  return isShown ? <SheetFrame {...props} navigation={navigation} /> : null;
+}
+
+function SheetFrame({
   title,
   headerActions,
   isScrollable = true,
   testID,
   children,
-}: SheetProps): ReactElement {
+  navigation,
+}: SheetProps & { navigation: SheetNavigation }): ReactElement {
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const navigation = useSheetNavigation();
   const panelRef = useRef<View>(null);
   const isSidePanel = isWideWindow(windowSize);
   const headerPadding = windowSize.height < SHORT_WINDOW_HEIGHT ? spacing.medium : spacing.large;

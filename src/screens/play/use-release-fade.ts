@@ -1,11 +1,12 @@
+import { useContext } from 'react';
 import type { ViewStyle } from 'react-native';
 import type { CSSTransitionProperties } from 'react-native-reanimated';
-import { useSurface } from './surface/surface-context';
+import { ReducedMotionContext } from './surface/surface-context';
 
 const FADE_DURATION_MS = 180;
 
 export function useFadeDurationMs(): number {
-  return useSurface().isMotionReduced ? 0 : FADE_DURATION_MS;
+  return useContext(ReducedMotionContext) ? 0 : FADE_DURATION_MS;
 }
 
 /** Returns the style of a highlight that appears at once and fades out, for an `Animated.View`. */

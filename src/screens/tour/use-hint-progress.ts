@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import {
   Easing,
   useSharedValue,
@@ -6,14 +6,14 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { useSurface } from '../play/surface/surface-context';
+import { ReducedMotionContext } from '../play/surface/surface-context';
 
 /** Where a hint rests under Reduce Motion. */
 const STATIC_PROGRESS = 0.5;
 
 /** Returns a value that runs from 0 to 1 every `durationMs`. */
 export function useHintProgress(durationMs: number): SharedValue<number> {
-  const { isMotionReduced } = useSurface();
+  const isMotionReduced = useContext(ReducedMotionContext);
   const progress = useSharedValue(0);
 
   useEffect(() => {

@@ -8,10 +8,12 @@ export interface Surface {
   coveredX: number;
   /** During the tour, the only areas whose controls respond. */
   enabledRects: readonly Rect[] | null;
-  isMotionReduced: boolean;
 }
 
 export const SurfaceContext = createContext<Surface | null>(null);
+
+/** Apart from `SurfaceContext`, so that opening a sheet does not render every cell and pad. */
+export const ReducedMotionContext = createContext(false);
 
 export function useSurface(): Surface {
   const surface = useContext(SurfaceContext);

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services-context';
 import { createPointerEventProps, subscribeToPointerMoves } from './pointer-event-props';
 import { createPointerTracker } from './pointer-tracker';
-import { SurfaceContext, type Surface } from './surface-context';
+import { ReducedMotionContext, SurfaceContext, type Surface } from './surface-context';
 import { createTouchEventProps } from './touch-event-props';
 import { useAccessibilitySetting } from '../../../ui/use-accessibility-setting';
 
@@ -25,8 +25,8 @@ export function TouchSurface({
   const [tracker] = useState(createPointerTracker);
   const isMotionReduced = useAccessibilitySetting('reduceMotionChanged');
   const surface = useMemo(
-    () => ({ tracker, coveredX, enabledRects, isMotionReduced }),
-    [tracker, coveredX, enabledRects, isMotionReduced],
+    () => ({ tracker, coveredX, enabledRects }),
+    [tracker, coveredX, enabledRects],
   );
   const usesTouchEvents = platform.pointerEventFamily === 'touch';
   const eventProps = useMemo(
@@ -64,7 +64,9 @@ export function TouchSurface({
       style={[styles.surface, isOnlyTarget && styles.onlyTarget]}
       {...eventProps}
     >
-      <SurfaceContext value={surface}>{children}</SurfaceContext>
+      <SurfaceContext value={surface}>
+        <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>
+      </SurfaceContext>
     </View>
   );
 }
