@@ -13,8 +13,15 @@ const { network, subscribeToConnection } = connectNodeProcess(clock);
 void navigator.storage.persist();
 
 void waitUntilOnlyWindow().then(() => {
-  startApp(
+  const { recordings } = startApp(
     createWindowPlatform(clock, network),
     <StoppedProcessBanner subscribeToConnection={subscribeToConnection} />,
   );
+
+  // A closing page cannot finish a write, so the browser asks first while notes are unwritten.
+  window.addEventListener('beforeunload', (event) => {
+    const { recorder, library } = recordings;
+    if (recorder.state.isRecording || library.state.unsavedRecordings.length > 0)
+      event.preventDefault();
+  });
 });

@@ -1,4 +1,6 @@
 import { subscribe } from 'valtio/vanilla';
+import type { ProgressionGuide } from '../instrument/progression-guide';
+import type { Player } from '../recording/playback/player';
 import { createCoreServices, type CoreServices } from './core-services';
 import { createConnectionServices, type ConnectionServices } from './create-connection-services';
 import { createRecordingServices, type RecordingServices } from './create-recording-services';
@@ -16,13 +18,7 @@ export function createServices(platform: Platform): Services {
   const core = createCoreServices(platform);
   startSound(core);
   const recordings = createRecordingServices(core);
-
-  // Two accompaniments at once would clash, so playing along replaces the progression guide.
-  subscribe(recordings.player.state, () => {
-    const { guide } = core.instrument;
-    if (recordings.player.state.isPlayingAlong && guide.state.progression)
-      guide.chooseProgression(null);
-  });
+  keepOneAccompaniment(core.instrument.guide, recordings.player);
 
   return {
     ...core,
@@ -30,4 +26,11 @@ export function createServices(platform: Platform): Services {
     connections: createConnectionServices(core),
     tour: createTour(core, recordings.draft),
   };
+}
+
+/** Two accompaniments at once would clash, so the one started later replaces the other. */
+function keepOneAccompaniment(guide: ProgressionGuide, player: Player): void {
+  const areBothOn = (): boolean => player.state.isPlayingAlong && guide.state.progression !== null;
+  subscribe(player.state, () => areBothOn() && guide.chooseProgression(null));
+  subscribe(guide.state, () => areBothOn() && player.closeRecording());
 }

@@ -1,5 +1,5 @@
 import { createEmitter, type Subscribe, type Unsubscribe } from '../base/emitter';
-import type { NoteOffEvent, NoteOnEvent, PerformanceEvent } from '../midi/events';
+import type { ChordEvent, NoteOffEvent, NoteOnEvent, PerformanceEvent } from '../midi/events';
 import type { NoteOutput } from '../midi/note-output';
 import type { CancelTimer, Clock } from './clock';
 
@@ -13,6 +13,8 @@ export interface Scheduler extends NoteOutput {
   setLocalSoundEnabled: (isEnabled: boolean) => void;
   /** Delivers what is due now, without waiting for the timer. */
   flushDueEvents: () => void;
+  /** The chord of the latest chord event, for a listener that starts while one is sounding. */
+  getCurrentChord: () => ChordEvent['chord'];
 }
 
 export function createScheduler(clock: Clock, soundOutput: NoteOutput): Scheduler {
@@ -22,6 +24,7 @@ export function createScheduler(clock: Clock, soundOutput: NoteOutput): Schedule
   let pendingEvents: (NoteOnEvent | NoteOffEvent)[] = [];
   let cancelTimer: CancelTimer | null = null;
   let isLocalSoundEnabled = true;
+  let currentChord: ChordEvent['chord'] = null;
 
   function emitEventsUntil(timeMs: number): void {
     for (let event = pendingEvents[0]; event && event.timeMs <= timeMs; event = pendingEvents[0]) {
@@ -44,6 +47,7 @@ export function createScheduler(clock: Clock, soundOutput: NoteOutput): Schedule
       if (isLocalSoundEnabled || event.type !== 'noteOn') soundOutput.sendEvent(event);
       additionalOutputs.forEach((output) => output.sendEvent(event));
       emitEventsUntil(event.timeMs);
+      if (event.type === 'chord') currentChord = event.chord;
       dueEvents.emit(event);
     },
     scheduleNote(scheduledNote) {
@@ -77,5 +81,6 @@ export function createScheduler(clock: Clock, soundOutput: NoteOutput): Schedule
       isLocalSoundEnabled = isEnabled;
     },
     flushDueEvents,
+    getCurrentChord: () => currentChord,
   };
 }

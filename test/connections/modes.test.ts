@@ -64,6 +64,18 @@ test.each(['host', 'midi'] as const)('closes the %s ports in the background', as
   expect(networkDevice.getOpenPorts()).toEqual([]);
 });
 
+test('shares a chord that was latched before hosting began', async () => {
+  const { services, startMode, addGuest } = await createConnectionFixture();
+  services.instrument.chordPads.setLatchEnabled(true);
+  services.instrument.chordPads.pressPad('finger', 4, 100);
+  services.instrument.releaseInput('finger');
+
+  await startMode('host');
+  const guest = await addGuest();
+
+  expect(guest.services.accompaniment.state.chord?.symbol).toBe('F');
+});
+
 test('goes on hosting while the window has lost focus', async () => {
   const { connections, startMode, setAppState } = await createConnectionFixture();
   await startMode('host');

@@ -32,3 +32,16 @@ test('when the Node process stops, the window says so and still plays', async ({
 
   await expect.poll(() => getLitCellIndices(page)).toEqual([0]);
 });
+
+test('closing the window during a recording asks first', async ({ page }) => {
+  await openPlay(page);
+  await page.getByTestId('record-button').click();
+
+  const [dialog] = await Promise.all([
+    page.waitForEvent('dialog'),
+    page.close({ runBeforeUnload: true }),
+  ]);
+  await dialog.dismiss();
+
+  await expect(page.getByTestId('record-button')).toHaveAttribute('aria-pressed', 'true');
+});

@@ -5,7 +5,7 @@ import type { Point, Rect } from '../../src/screens/play/layout/rect';
 type Touch = { identifier: number; pageX: number; pageY: number; force?: number };
 
 /** Returns where a view of Play is drawn, from its own and its ancestors' absolute positions. */
-export function getViewRect(testID: string): Rect {
+function getViewRect(testID: string): Rect {
   const element = screen.getByTestId(testID, { includeHiddenElements: true });
   const { width, height } = StyleSheet.flatten(element.props.style);
   const rect = { x: 0, y: 0, width, height };

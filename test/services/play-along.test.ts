@@ -24,6 +24,20 @@ test('Play along replaces the progression guide', async () => {
   expect(instrument.guide.state).toMatchObject({ progression: null, isLooping: false });
 });
 
+test('the progression guide replaces Play along', async () => {
+  const { instrument, recordings } = await openOneNoteRecording();
+  recordings.player.beginPlayAlong();
+  await flushPromises();
+
+  instrument.guide.chooseProgression(getProgressions('major')[0]);
+  await flushPromises();
+
+  expect([recordings.player.state.isPlayingAlong, instrument.guide.state.progression]).toEqual([
+    false,
+    getProgressions('major')[0],
+  ]);
+});
+
 test('a running metronome moves its accent to the loop’s bar line', async () => {
   const { settings, clock, audio, recordings } = await openOneNoteRecording();
   settings.updateSettings({ metronomeOn: true });

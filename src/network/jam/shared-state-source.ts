@@ -1,5 +1,4 @@
 import { hasSettingChanged, type SettingsStore } from '../../settings/settings-store';
-import type { ChordSpecification } from '../../theory/chords';
 import type { BeatGrid } from '../../timing/beat-grid';
 import type { Scheduler } from '../../timing/scheduler';
 import type { SharedState } from './jam-message';
@@ -21,8 +20,6 @@ export function watchSharedState(
   { settings, beatGrid, scheduler }: SharedStateDependencies,
   onChange: () => void,
 ): SharedStateSource {
-  let chord: ChordSpecification | null = null;
-
   const cleanups = [
     beatGrid.acquireGrid(0),
     beatGrid.subscribe(onChange),
@@ -30,9 +27,7 @@ export function watchSharedState(
       if (hasSettingChanged(change, ['key', 'scale', 'tempo', 'guestsFollowHost'])) onChange();
     }),
     scheduler.subscribe((event) => {
-      if (event.type !== 'chord') return;
-      chord = event.chord;
-      onChange();
+      if (event.type === 'chord') onChange();
     }),
   ];
 
@@ -40,7 +35,13 @@ export function watchSharedState(
     getSharedState() {
       const { key, scale, tempo, guestsFollowHost } = settings.getSettings();
       if (!guestsFollowHost) return undefined;
-      return { key, scale, tempo, timeline: beatGrid.getTimeline(), chord };
+      return {
+        key,
+        scale,
+        tempo,
+        timeline: beatGrid.getTimeline(),
+        chord: scheduler.getCurrentChord(),
+      };
     },
     // In reverse, so that releasing the grid does not call `onChange`.
     stopWatching: () => cleanups.reverse().forEach((cleanup) => cleanup()),
