@@ -51,9 +51,13 @@ export async function applyDisplay(
 export async function shrinkTextsToFit(page: Page, { fontScale }: Display): Promise<void> {
   await page.locator('[data-adjusts-font-size-to-fit]').evaluateAll((texts, initialScale) => {
     for (const text of texts) {
+      // `scrollWidth` is rounded, and an overflow of a fraction of a pixel shows an ellipsis too.
+      const content = document.createRange();
+      content.selectNodeContents(text);
       for (let percent = initialScale * 100; percent >= 100; percent -= 5) {
         const isClipped =
-          text.scrollWidth > text.clientWidth || text.scrollHeight > text.clientHeight + 2;
+          content.getBoundingClientRect().width > text.getBoundingClientRect().width + 0.01 ||
+          text.scrollHeight > text.clientHeight + 2;
         if (!isClipped) break;
         text.style.setProperty('--font-scale', String(percent / 100));
       }

@@ -85,7 +85,7 @@ function UnmountListener({ callbackRef }: { callbackRef: { current: (() => void)
 }
 
 const styles = StyleSheet.create({
-  title: { padding: spacing.section, paddingBottom: spacing.medium },
+  title: { margin: spacing.section, marginBottom: spacing.medium },
   items: { paddingHorizontal: spacing.medium },
   cancel: { margin: spacing.large, marginTop: spacing.medium },
 });

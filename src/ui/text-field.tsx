@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { REGULAR_FONT_FAMILY } from './font-families';
 import { MAX_FONT_SCALE, Text } from './text';
-import { colors, fonts, MIN_TOUCH_TARGET, radii, spacing } from './tokens';
+import { colors, MIN_TOUCH_TARGET, radii, spacing } from './tokens';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
   label: string;
@@ -85,7 +86,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     paddingLeft: 0,
     paddingRight: spacing.medium,
-    fontFamily: fonts.regular,
+    fontFamily: REGULAR_FONT_FAMILY,
     fontSize: 16,
     color: colors.text,
     // The box shows the focus instead.

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { formatSpokenText } from '../theory/note-names';
+import { BOLD_FONT_FAMILY, REGULAR_FONT_FAMILY } from './font-families';
 import { colors, fonts } from './tokens';
 
 export type TextVariant = keyof typeof typeScale;
@@ -53,13 +54,18 @@ function renderAccidentals(content: string): ReactNode[] {
 
 // No variant sets `lineHeight`, so a caller can override `fontSize` alone.
 const typeScale = StyleSheet.create({
-  display: { fontFamily: fonts.bold, fontSize: 32, fontVariant: ['tabular-nums'] },
-  title: { fontFamily: fonts.bold, fontSize: 26 },
-  heading: { fontFamily: fonts.bold, fontSize: 18 },
-  label: { fontFamily: fonts.bold, fontSize: 15 },
-  body: { fontFamily: fonts.regular, fontSize: 15 },
-  caption: { fontFamily: fonts.regular, fontSize: 13 },
-  overline: { fontFamily: fonts.bold, fontSize: 12, letterSpacing: 1, textTransform: 'uppercase' },
+  display: { fontFamily: BOLD_FONT_FAMILY, fontSize: 32, fontVariant: ['tabular-nums'] },
+  title: { fontFamily: BOLD_FONT_FAMILY, fontSize: 26 },
+  heading: { fontFamily: BOLD_FONT_FAMILY, fontSize: 18 },
+  label: { fontFamily: BOLD_FONT_FAMILY, fontSize: 15 },
+  body: { fontFamily: REGULAR_FONT_FAMILY, fontSize: 15 },
+  caption: { fontFamily: REGULAR_FONT_FAMILY, fontSize: 13 },
+  overline: {
+    fontFamily: BOLD_FONT_FAMILY,
+    fontSize: 12,
+    letterSpacing: 1,
+    textTransform: 'uppercase',
+  },
 });
 
 const styles = StyleSheet.create({

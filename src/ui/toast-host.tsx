@@ -14,6 +14,8 @@ import { colors, radii, spacing } from './tokens';
 
 const MIN_VISIBILITY_MS = 3000;
 const VISIBILITY_PER_CHARACTER_MS = 50;
+/** A toast cannot scroll, so larger text would leave a landscape phone's screen. */
+const MAX_FONT_SCALE = 1.5;
 
 const TOAST_CONFIG: ToastConfig = {
   info: (toast) => renderToast(toast, Info, colors.focus),
@@ -54,8 +56,14 @@ function renderToast(
     <View testID="toast" role="alert" aria-hidden={!isVisible} style={styles.toast}>
       <Icon aria-hidden size={22} color={iconColor} style={styles.icon} />
       <View style={styles.texts}>
-        <Text variant="label">{text1}</Text>
-        {text2 ? <Text variant="caption">{text2}</Text> : null}
+        <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {text1}
+        </Text>
+        {text2 ? (
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {text2}
+          </Text>
+        ) : null}
       </View>
     </View>
   );

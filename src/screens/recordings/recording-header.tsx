@@ -10,7 +10,7 @@ import type { RecordingSummary } from '../../recording/recording';
 import { IconButton } from '../../ui/icon-button';
 import { getSheetWidth } from '../../ui/sheet-layout';
 import { Text } from '../../ui/text';
-import { colors, MIN_TOUCH_TARGET, spacing } from '../../ui/tokens';
+import { colors, LARGE_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '../../ui/tokens';
 import { useServices } from '../services-context';
 import { formatLength, formatNoteCount, formatRecordingDate } from './format-recording';
 
@@ -21,8 +21,8 @@ interface RecordingHeaderProps {
   onOpenMenu: () => void;
 }
 
-/** The part of the sheet's width that its margins and the three buttons take. */
-const NON_TEXT_WIDTH = 190;
+const MARGINS_WIDTH = 58;
+const BUTTONS_WIDTH = 3 * MIN_TOUCH_TARGET;
 const AVERAGE_CHARACTER_WIDTH = 6.1;
 
 export function RecordingHeader({
@@ -38,13 +38,27 @@ export function RecordingHeader({
   const { name, createdAtEpochMs, durationMs, noteCount } = recording;
   const date = formatRecordingDate(createdAtEpochMs, platform.clock.getEpochMs());
   const size = `${formatLength(durationMs)} · ${formatNoteCount(noteCount)}`;
-  const textWidth = getSheetWidth(windowSize, { right: 0 }) - NON_TEXT_WIDTH;
+  // Large text takes a row of its own, above the buttons.
+  const hasLargeText = windowSize.fontScale >= LARGE_FONT_SCALE;
+  const textWidth =
+    getSheetWidth(windowSize, { right: 0 }) - MARGINS_WIDTH - (hasLargeText ? 0 : BUTTONS_WIDTH);
   const maxLineLength = textWidth / (AVERAGE_CHARACTER_WIDTH * windowSize.fontScale);
   const singleLine = `${date} · ${size}`;
   const isPlaying = playerStatus === 'playing';
+  const texts = (
+    <View style={[styles.texts, hasLargeText ? styles.fullRowTexts : styles.inlineTexts]}>
+      <Text variant="heading" numberOfLines={2} style={styles.name}>
+        {name}
+      </Text>
+      <Text variant="caption" color={colors.secondaryText}>
+        {singleLine.length <= maxLineLength ? singleLine : `${date}\n${size}`}
+      </Text>
+    </View>
+  );
 
   return (
     <View style={styles.header}>
+      {hasLargeText && texts}
       {playerStatus === 'loading' ? (
         <BusyIndicator accessibilityLabel={`Opening ${name}`} />
       ) : (
@@ -56,14 +70,7 @@ export function RecordingHeader({
           onPress={onTogglePlayback}
         />
       )}
-      <View style={styles.texts}>
-        <Text variant="heading" numberOfLines={2} style={styles.name}>
-          {name}
-        </Text>
-        <Text variant="caption" color={colors.secondaryText}>
-          {singleLine.length <= maxLineLength ? singleLine : `${date}\n${size}`}
-        </Text>
-      </View>
+      {hasLargeText ? <View style={styles.spacer} /> : texts}
       {isExporting ? (
         <BusyIndicator accessibilityLabel={`Exporting ${name}`} />
       ) : (
@@ -93,8 +100,16 @@ function BusyIndicator({ accessibilityLabel }: { accessibilityLabel: string }): 
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.medium },
-  texts: { flex: 1, gap: spacing.hairline, paddingLeft: spacing.medium + spacing.hairline },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginRight: -spacing.medium,
+  },
+  texts: { gap: spacing.hairline },
+  inlineTexts: { flex: 1, paddingLeft: spacing.medium + spacing.hairline },
+  fullRowTexts: { width: '100%', paddingRight: spacing.medium, paddingBottom: spacing.medium },
+  spacer: { flex: 1 },
   name: { fontSize: 17 },
   busy: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET },
 });

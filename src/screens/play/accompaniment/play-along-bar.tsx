@@ -32,7 +32,7 @@ export function PlayAlongBar({ rect }: { rect: Rect }): ReactElement {
         testID="play-along-bar"
         style={[getRectStyle(bar.getRemainder()), styles.card]}
       >
-        <Repeat aria-hidden size={18} color={colors.success} />
+        <Repeat aria-hidden size={18} color={colors.success} style={styles.icon} />
         <CaptionedValue
           value={name ?? 'Your recording'}
           caption="Playing along"
@@ -52,6 +52,7 @@ export function PlayAlongBar({ rect }: { rect: Rect }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -96,6 +96,35 @@ describe.each(DEVICES)('$width × $height', (device) => {
   });
 });
 
+describe.each([
+  { width: 640, height: 320, insets: { ...NO_INSETS, top: 24, bottom: 24 } },
+  { width: 360, height: 396, insets: { ...NO_INSETS, top: 32 } },
+  { width: 396, height: 360, insets: { ...NO_INSETS, top: 24, bottom: 24 } },
+])('in a short window of $width × $height', (device) => {
+  const layout = computeLayout({ ...device, hasAccompanimentBar: true, isTheoryPanelOpen: true });
+
+  test('everything has a positive size', () => {
+    expect(getRects(layout).filter(({ width, height }) => width <= 0 || height <= 0)).toEqual([]);
+  });
+
+  test('the strip stays playable', () => {
+    expect(layout.strip.height).toBeGreaterThanOrEqual(56);
+  });
+});
+
+test('the theory panel replaces the accompaniment bar where only one of them fits', () => {
+  const { theoryPanel, accompanimentBar } = computeLayout({
+    width: 568,
+    height: 320,
+    insets: NO_INSETS,
+    hasAccompanimentBar: true,
+    isTheoryPanelOpen: true,
+  });
+
+  expect(theoryPanel?.height).toBeGreaterThanOrEqual(80);
+  expect(accompanimentBar).toBeNull();
+});
+
 describe('beside a sheet', () => {
   const layout = computeLayout({
     width: 667,

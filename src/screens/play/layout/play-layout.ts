@@ -34,9 +34,20 @@ const MIN_TABLET_WIDTH = 720;
 const MIN_TABLET_HEIGHT = 600;
 const MIN_LANDSCAPE_WIDTH = 560;
 const MIN_PAD_ROW_HEIGHT = 84;
+/** Two rows of pads give way to one below this, as in Android's split screen. */
+const MIN_TWO_PAD_ROWS_HEIGHT = 160;
 const MIN_STRIP_HEIGHT = 56;
+const MIN_THEORY_PANEL_HEIGHT = 80;
 
 export function computePlayLayout(options: PlayLayoutOptions): PlayLayout {
+  const layout = layOutRows(options);
+  if (!options.isTheoryPanelOpen || layout.theoryPanel) return layout;
+  // In a short window the open theory panel replaces the accompaniment bar, if it then fits.
+  const layoutWithoutBar = layOutRows({ ...options, hasAccompanimentBar: false });
+  return layoutWithoutBar.theoryPanel ? layoutWithoutBar : layout;
+}
+
+function layOutRows(options: PlayLayoutOptions): PlayLayout {
   const formFactor = getFormFactor(options);
   const content = getContentRect(options, formFactor);
   const rows = createRectAllocator(content, GAP);
@@ -46,21 +57,15 @@ export function computePlayLayout(options: PlayLayoutOptions): PlayLayout {
     formFactor === 'tablet' ? rows.takeTop(clampNumber(content.height * 0.19, 130, 200)) : null;
   const accompanimentBar = options.hasAccompanimentBar ? rows.takeTop(MIN_TOUCH_TARGET) : null;
 
-  // The pads take what the strip's half of the screen leaves, within their own limits.
-  const padRowCount = formFactor === 'portrait' ? 2 : 1;
-  const freeHeight = rows.getRemainder().height - content.height / 2 - GAP * padRowCount;
-  const padRowHeight = clampNumber(freeHeight / padRowCount, ...getPadRowHeightRange(formFactor));
-  const pads = layOutPads(
-    rows.takeTop(padRowHeight * padRowCount + GAP * (padRowCount - 1)),
-    padRowCount,
-  );
+  const { rowCount, height } = measurePads(formFactor, rows.getRemainder().height, content.height);
+  const pads = layOutPads(rows.takeTop(height), rowCount);
 
   const phonePanelHeight = Math.min(
     formFactor === 'portrait' ? 250 : 130,
     rows.getRemainder().height - MIN_STRIP_HEIGHT - GAP,
   );
-  const theoryPanel =
-    tabletPanel ?? (options.isTheoryPanelOpen ? rows.takeTop(phonePanelHeight) : null);
+  const hasPhonePanel = options.isTheoryPanelOpen && phonePanelHeight >= MIN_THEORY_PANEL_HEIGHT;
+  const theoryPanel = tabletPanel ?? (hasPhonePanel ? rows.takeTop(phonePanelHeight) : null);
   const strip = expandRect(
     rows.getRemainder(),
     -Math.max(options.edgeGestureWidth - content.x, 0),
@@ -107,6 +112,20 @@ function getContentRect(options: PlayLayoutOptions, formFactor: FormFactor): Rec
   const top = insets.top + margin;
   const bottom = Math.max(insets.bottom, margin);
   return { x: sideMargin, y: top, width: width - 2 * sideMargin, height: height - top - bottom };
+}
+
+/** The pads take what the strip's half of the screen leaves, and never its minimum height. */
+function measurePads(
+  formFactor: FormFactor,
+  availableHeight: number,
+  contentHeight: number,
+): { rowCount: 1 | 2; height: number } {
+  const maxHeight = availableHeight - MIN_STRIP_HEIGHT - GAP;
+  const rowCount = formFactor === 'portrait' && maxHeight >= MIN_TWO_PAD_ROWS_HEIGHT ? 2 : 1;
+  const freeHeight = availableHeight - contentHeight / 2 - GAP * rowCount;
+  const rowHeight = clampNumber(freeHeight / rowCount, ...getPadRowHeightRange(formFactor));
+  const preferredHeight = rowHeight * rowCount + GAP * (rowCount - 1);
+  return { rowCount, height: clampNumber(maxHeight, MIN_TOUCH_TARGET, preferredHeight) };
 }
 
 function getPadRowHeightRange(formFactor: FormFactor): [number, number] {
