@@ -25,11 +25,11 @@ test('Play along replaces the progression guide', async () => {
 });
 
 test('the progression guide replaces Play along', async () => {
-  const { instrument, recordings } = await openOneNoteRecording();
+  const { instrument, recordings, chooseProgression } = await openOneNoteRecording();
   recordings.player.beginPlayAlong();
   await flushPromises();
 
-  instrument.guide.chooseProgression(getProgressions('major')[0]);
+  chooseProgression(getProgressions('major')[0]);
   await flushPromises();
 
   expect([recordings.player.state.isPlayingAlong, instrument.guide.state.progression]).toEqual([
