@@ -5,11 +5,11 @@ import { createTapStep, type Flow, type Step } from './flow';
 const PLAY_SCENARIO_NAMES = ['play', 'first-launch', 'keyboard'];
 
 function createScenarioFlows(scenario: string): Flow[] {
-  const flow = { scenario, states: [{ name: scenario, maxPageCount: 2 }] };
+  const flow = { scenario, states: [{ name: scenario, maxPageCount: 4 }] };
   const longNamesFlow = {
     scenario,
     hasLongNames: true,
-    states: [{ name: `${scenario}-long-names`, maxPageCount: 2 }],
+    states: [{ name: `${scenario}-long-names`, maxPageCount: 4 }],
   };
   return scenario in CONNECTION_SCENARIOS ? [flow, longNamesFlow] : [flow];
 }

@@ -28,8 +28,8 @@ export function ToastHost({ subscribe }: { subscribe: Subscribe<Notification> })
   const insets = useSafeAreaInsets();
   useEffect(() => subscribe(showToast), [subscribe]);
   return (
-    <View style={styles.host}>
-      <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.medium} swipeable={false} />
+    <View style={[styles.host, { marginTop: insets.top }]}>
+      <Toast config={TOAST_CONFIG} topOffset={spacing.medium} swipeable={false} />
     </View>
   );
 }

@@ -68,6 +68,7 @@ export function PlayScreen(): ReactElement {
         <View
           accessible
           role="heading"
+          aria-level={1}
           aria-label="Play"
           aria-hidden={isSheetOpen}
           style={styles.heading}

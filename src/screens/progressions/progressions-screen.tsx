@@ -16,13 +16,13 @@ import { useProxySelector } from '../use-proxy-selector';
 import { StepChip } from './step-chip';
 
 export function ProgressionsScreen(): ReactElement {
-  const { settings, instrument, recordings } = useServices();
+  const services = useServices();
+  const { settings, instrument } = services;
   const { key, scale, octave, inversion, voicing } = useSnapshot(settings.state);
   const chosenId = useProxySelector(instrument.guide.state, (state) => state.progression?.id);
 
   function chooseProgression(progression: Progression | null): void {
-    if (progression) recordings.player.closeRecording();
-    instrument.guide.chooseProgression(progression);
+    services.chooseProgression(progression);
     returnToPlay();
   }
 
