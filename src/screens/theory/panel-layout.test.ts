@@ -13,7 +13,7 @@ const SIZES = [
 
 function getFrames(width, height) {
   const { heading, staff, circle, history } = getPanelLayout(width, height);
-  return [heading, staff, circle, ...(history ? [history.frame] : [])];
+  return [heading, staff, circle, history?.frame].flatMap((frame) => frame ?? []);
 }
 
 const isOverlapping = (first, second) =>
@@ -22,7 +22,7 @@ const isOverlapping = (first, second) =>
   first.top < second.top + second.height &&
   second.top < first.top + first.height;
 
-describe.each(SIZES)('at %i × %i', (width, height) => {
+describe.each([...SIZES, [304, 137]])('at %i × %i', (width, height) => {
   test('every part is inside the panel', () => {
     const outsideFrames = getFrames(width, height).filter(
       (frame) =>
@@ -44,8 +44,8 @@ describe.each(SIZES)('at %i × %i', (width, height) => {
       ),
     ).toEqual([]);
   });
+});
 
-  test('the circle is large enough for its labels', () => {
-    expect(getPanelLayout(width, height).circle.width).toBeGreaterThanOrEqual(100);
-  });
+test.each(SIZES)('at %i × %i the circle is large enough for its labels', (width, height) => {
+  expect(getPanelLayout(width, height).circle?.width).toBeGreaterThanOrEqual(100);
 });

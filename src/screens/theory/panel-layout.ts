@@ -14,19 +14,36 @@ export type HistoryArrangement = 'cards' | 'list' | 'line';
 export interface PanelLayout {
   heading: Frame;
   staff: Frame;
-  circle: Frame;
-  /** `null` in a row too narrow for it. */
+  /** `null` in a panel too small for it, as is `history`. */
+  circle: Frame | null;
   history: { frame: Frame; arrangement: HistoryArrangement } | null;
 }
 
 const MIN_ROW_ASPECT_RATIO = 2.6;
+const MIN_ROW_WIDTH = 480;
+const MIN_COLUMN_HEIGHT = 200;
 const MIN_LIST_WIDTH = 600;
 const MIN_CARDS_WIDTH = 1000;
 const MAX_ROW_CONTENT_HEIGHT = 190;
 
 export function getPanelLayout(width: number, height: number): PanelLayout {
+  if (width < MIN_ROW_WIDTH && height < MIN_COLUMN_HEIGHT) return getCompactLayout(width, height);
   const isRow = width / height >= MIN_ROW_ASPECT_RATIO;
   return isRow ? getRowLayout(width, height) : getColumnLayout(width, height);
+}
+
+/** Only the heading and the staff, side by side. */
+function getCompactLayout(width: number, height: number): PanelLayout {
+  const padding = 12;
+  const contentWidth = width - 2 * padding;
+  const row = { top: height * 0.05, height: height * 0.9 };
+  const staffWidth = contentWidth * 0.38;
+  return {
+    heading: { ...row, left: padding, width: contentWidth - staffWidth - padding / 2 },
+    staff: { ...row, left: width - padding - staffWidth, width: staffWidth },
+    circle: null,
+    history: null,
+  };
 }
 
 /** Heading, staff, circle and history from left to right. */

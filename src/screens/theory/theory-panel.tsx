@@ -60,12 +60,14 @@ export const TheoryPanel = memo(function TheoryPanel({
         noteLabels={noteLabels}
       />
       <Staff frame={layout.staff} tonality={tonality} tones={tones} />
-      <CircleOfFifths
-        frame={layout.circle}
-        tonality={tonality}
-        chord={chord}
-        stripCells={stripCells}
-      />
+      {layout.circle && (
+        <CircleOfFifths
+          frame={layout.circle}
+          tonality={tonality}
+          chord={chord}
+          stripCells={stripCells}
+        />
+      )}
       {layout.history && (
         <ChordHistory {...layout.history} chords={recentChords} isLastSounding={chord !== null} />
       )}

@@ -36,10 +36,16 @@ export function CellBadge({
 
   const size = Math.min(heldLabel ? BADGE_SIZE + 8 : BADGE_SIZE, cellWidth);
   return (
-    <View style={[styles.badge, { width: size, height: Math.max(size, BADGE_SIZE) }]}>
+    <View
+      style={[
+        styles.badge,
+        heldLabel !== '' && styles.heldBadge,
+        { width: size, height: Math.max(size, BADGE_SIZE) },
+      ]}
+    >
       <SurfaceText
         allowFontScaling={false}
-        color={colors.inverseText}
+        color={heldLabel ? colors.text : colors.inverseText}
         style={{ fontSize: Math.max(size / 2, 9) }}
       >
         {text}
@@ -57,6 +63,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.large,
     backgroundColor: colors.text,
   },
+  // Dark, so that degree 5 under a finger does not read as a chord's fifth.
+  heldBadge: { backgroundColor: colors.background },
   ring: {
     position: 'absolute',
     top: spacing.large,

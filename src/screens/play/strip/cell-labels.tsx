@@ -14,6 +14,8 @@ interface CellLabelsProps {
   barColor?: string;
 }
 
+/** `fontSize` already suits the cell's width, and larger labels would run into their neighbours. */
+const MAX_FONT_SCALE = 1.1;
 const BAR_ROW_HEIGHT = 7;
 const LINE_HEIGHT_RATIO = 1.2;
 
@@ -32,7 +34,11 @@ export const CellLabel = memo(function CellLabel({
   const secondaryHeight = secondaryLabel ? getSecondaryFontSize(fontSize) * LINE_HEIGHT_RATIO : 0;
   const bottom = spacing.small + BAR_ROW_HEIGHT + secondaryHeight;
   return (
-    <SurfaceText color={color} style={[styles.label, { fontSize, bottom }]}>
+    <SurfaceText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      color={color}
+      style={[styles.label, { fontSize, bottom }]}
+    >
       {label}
     </SurfaceText>
   );
@@ -51,6 +57,7 @@ export const CellFooter = memo(function CellFooter({
       {secondaryLabel !== '' && (
         <SurfaceText
           variant="caption"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           color={color}
           style={{ fontSize: getSecondaryFontSize(fontSize) }}
         >
