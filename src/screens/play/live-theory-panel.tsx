@@ -5,6 +5,8 @@ import type { Chord } from '../../theory/chords';
 import { useServices } from '../services-context';
 import { TheoryPanel } from '../theory/theory-panel';
 import { getRectStyle, type Rect } from './layout/rect';
+import { LAYERS } from './surface/pointer-tracker';
+import { useIsReachable } from './surface/surface-context';
 import { useDeferredSelector } from './use-deferred-selector';
 import { useDisplayedChord } from './use-displayed-chord';
 import { useHeldCells } from './use-held-cells';
@@ -22,8 +24,9 @@ export const LiveTheoryPanel = memo(function LiveTheoryPanel({
   const chord = useDisplayedChord();
   const stripCells = useHeldCells();
   const recentChords = useDeferredSelector(instrument.soundingChord.state, selectRecentChords);
+  const isReachable = useIsReachable(rect, LAYERS.instrument);
   return (
-    <View testID="live-theory-panel" style={getRectStyle(rect)}>
+    <View testID="live-theory-panel" aria-hidden={!isReachable} style={getRectStyle(rect)}>
       <TheoryPanel
         width={rect.width}
         height={rect.height}

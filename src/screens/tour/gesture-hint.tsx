@@ -15,8 +15,8 @@ interface GestureHintProps {
 export function GestureHint({ phase, layout }: GestureHintProps): ReactElement | null {
   const { strip, pads, topBar } = layout;
   const getStripPoint = (xRatio: number, yRatio: number): Point => ({
-    x: strip.x + strip.width * xRatio,
-    y: strip.y + strip.height * yRatio,
+    x: Math.round(strip.x + strip.width * xRatio),
+    y: Math.round(strip.y + strip.height * yRatio),
   });
   switch (phase) {
     case 'slide':
