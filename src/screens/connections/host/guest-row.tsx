@@ -2,12 +2,12 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getProgramName } from '../../../midi/general-midi';
 import type { GuestSummary } from '../../../network/jam/host-state';
 import { IconButton } from '../../../ui/icon-button';
 import { Text } from '../../../ui/text';
-import { colors, spacing } from '../../../ui/tokens';
+import { colors, LARGE_FONT_SCALE, spacing } from '../../../ui/tokens';
 import { useServices } from '../../services-context';
 import { LatencyLabel } from '../latency-label';
 import { getAvatarColor, PlayerAvatar } from '../player-avatar';
@@ -16,6 +16,7 @@ import { ActivityLight } from './activity-light';
 export function GuestRow({ guest }: { guest: GuestSummary }): ReactElement {
   const { host } = useServices().connections;
   const { channel, name, instrumentPreset, latencyMs, isMuted, isReachable } = guest;
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
 
   return (
     <View testID="guest-row" style={styles.row}>
@@ -23,7 +24,7 @@ export function GuestRow({ guest }: { guest: GuestSummary }): ReactElement {
         <ActivityLight channel={channel} color={getAvatarColor(name)} />
         <PlayerAvatar name={name} isDimmed={isMuted || !isReachable} />
       </View>
-      <View accessible style={styles.texts}>
+      <View accessible style={[styles.texts, hasLargeText && styles.wideTexts]}>
         <Text variant="label" numberOfLines={2}>
           {name}
         </Text>
@@ -57,11 +58,15 @@ export function GuestRow({ guest }: { guest: GuestSummary }): ReactElement {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingLeft: spacing.large,
     paddingRight: spacing.hairline,
     paddingVertical: spacing.small,
   },
   texts: { flex: 1, gap: spacing.hairline, paddingLeft: spacing.large },
+  // Leaves no room for the buttons, which wrap to a row beneath.
+  wideTexts: { minWidth: '80%', paddingRight: spacing.medium },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.medium },
 });
