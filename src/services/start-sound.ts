@@ -30,6 +30,7 @@ export function startSound({
         instrument.releaseHeldNotes();
         break;
       case 'background':
+      case 'terminating':
         instrument.releaseAll();
         metronome.setSuspended(true);
         soundEngine.suspendOutput();

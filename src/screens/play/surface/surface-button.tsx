@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   keyCap: { position: 'absolute', top: -6, right: -2 },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: 0.7, transform: [{ scale: 0.95 }] },
 });
