@@ -40,6 +40,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: -RING_OFFSET,
     borderWidth: 2,
+    // Without it, a browser paints the glow again for each step of a fade, which delays notes.
+    willChange: 'opacity',
     borderRadius: BADGE_SIZE / 2 + RING_OFFSET,
   },
 });
