@@ -9,8 +9,8 @@ const START_POLL_INTERVAL_MS = 2;
 export interface AudioOutput {
   isRunning: () => boolean;
   /** Creates the context if there is none. `onRunning` follows, unless the system refuses. */
-  resume: () => void;
-  suspend: () => void;
+  resumeContext: () => void;
+  suspendContext: () => void;
   /** Closes the context, and resumes on a new one if it was resumed. */
   replaceContext: (latencyMode: LatencyMode) => void;
 }
@@ -63,7 +63,7 @@ export function createAudioOutput(dependencies: AudioOutputDependencies): AudioO
     return status === 'running' && graph?.context.state === 'running';
   }
 
-  function resume(): void {
+  function resumeContext(): void {
     if (isRunning()) return;
     const wasStarting = status === 'starting';
     status = 'starting';
@@ -80,15 +80,15 @@ export function createAudioOutput(dependencies: AudioOutputDependencies): AudioO
     await previousGraph.context.close().catch(onError);
     isClosing = false;
     audioTimeAtResume = 0;
-    if (status !== 'suspended') resume();
+    if (status !== 'suspended') resumeContext();
   }
 
   createGraph();
 
   return {
     isRunning,
-    resume,
-    suspend() {
+    resumeContext,
+    suspendContext() {
       status = 'suspended';
       graph?.context.suspend().catch(onError);
     },

@@ -83,12 +83,12 @@ export function createSoundEngine(dependencies: SoundEngineDependencies): SoundE
   /** Only a note played now on this device ends an interruption; a click or a guest's does not. */
   function getNoteTarget(endsInterruption: boolean): Sampler | WaitingNotes | null {
     if (isInBackground) return null;
-    if (endsInterruption || !isInterrupted) output.resume();
+    if (endsInterruption || !isInterrupted) output.resumeContext();
     return getRunningSampler() ?? waitingNotes;
   }
 
   function silenceNotes(): void {
-    waitingNotes.clear();
+    waitingNotes.discardNotes();
     sampler?.abortAll();
   }
 
@@ -99,10 +99,10 @@ export function createSoundEngine(dependencies: SoundEngineDependencies): SoundE
     }
     if (event === 'interruptionBegan') {
       isInterrupted = true;
-      output.suspend();
+      output.suspendContext();
     }
     if (event === 'interruptionEnded') isInterrupted = false;
-    if (!isInterrupted && !isInBackground) output.resume();
+    if (!isInterrupted && !isInBackground) output.resumeContext();
   }
 
   platform.subscribeToOutputEvents(handleOutputEvent);
@@ -145,12 +145,12 @@ export function createSoundEngine(dependencies: SoundEngineDependencies): SoundE
       isInBackground = false;
       // iOS does not always report the end of an interruption.
       isInterrupted = false;
-      output.resume();
+      output.resumeContext();
     },
     suspendOutput() {
       isInBackground = true;
       silenceNotes();
-      output.suspend();
+      output.suspendContext();
     },
     subscribeToInterruptions: interruptions.subscribe,
   };

@@ -14,7 +14,7 @@ export interface WaitingNotes extends Pick<
 > {
   /** Hands `sampler` all that is still current, and empties the queue. */
   flushTo: (sampler: Sampler) => void;
-  clear: () => void;
+  discardNotes: () => void;
 }
 
 interface TimedEntry {
@@ -40,7 +40,7 @@ export function createWaitingNotes(clock: Clock): WaitingNotes {
     timedEntries.set(noteId, { expiryTimeMs, play });
   }
 
-  function clear(): void {
+  function discardNotes(): void {
     heldNotes.clear();
     timedEntries.clear();
   }
@@ -74,8 +74,8 @@ export function createWaitingNotes(clock: Clock): WaitingNotes {
       deleteExpiredEntries();
       heldNotes.forEach((attack) => sampler.startNote(attack));
       timedEntries.forEach(({ play }) => play(sampler));
-      clear();
+      discardNotes();
     },
-    clear,
+    discardNotes,
   };
 }
