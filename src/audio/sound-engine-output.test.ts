@@ -1,6 +1,7 @@
 import {
   createEngineFixture,
   createRunningEngineFixture,
+  flushPromises,
 } from '../../test/fakes/audio-engine-fixture';
 import { createNoteId } from '../midi/events';
 

@@ -3,7 +3,7 @@ import { createNoteId } from '../../src/midi/events';
 import { createFakeAudioPlatform } from './fake-audio-platform';
 import { createFakeClock } from './fake-clock';
 
-const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
+export const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
 export function createEngineFixture() {
   const clock = createFakeClock(1000);
