@@ -17,9 +17,9 @@ const GUESTS = [
   { name: 'Violet Whale', longName: 'The tablet by the back windows', instrumentPreset: 89 },
   { name: 'Green Gecko', longName: 'Планшет музыкального класса 12', instrumentPreset: 12 },
   { name: 'Pink Puffin', longName: 'Étude ♭7 for twenty-two hands', instrumentPreset: 73 },
-  { name: 'Red Panda', longName: 'Red Panda of the second violins', instrumentPreset: 31 },
-  { name: 'Yellow Lark', longName: 'Yellow Lark with a borrowed pad', instrumentPreset: 108 },
-  { name: 'Blue Heron', longName: 'Blue Heron, seat number fifteen', instrumentPreset: 4 },
+  { name: 'Red Panda', longName: 'Red Panda of the first violins', instrumentPreset: 31 },
+  { name: 'Yellow Lark', longName: 'Yellow Lark on a borrowed pad', instrumentPreset: 108 },
+  { name: 'Blue Heron', longName: 'Blue Heron, seat number twelve', instrumentPreset: 4 },
 ];
 
 export interface SimulatedHost extends SimulatedPlayer {
@@ -75,12 +75,13 @@ export function createSimulatedNetwork(clock: Clock, hasLongNames: boolean): Sim
     appDevice: network.addDevice(APP_ADDRESS),
     addHost(name = 'Room 4 jam') {
       const { device, address } = addDevice();
-      const jamSessionName = hasLongNames ? `${name} on Wednesday mornings` : name;
+      const jamSessionName = hasLongNames ? `${name} on Tuesday morning` : name;
       const player = createSimulatedPlayer(clock, device, { jamSessionName, key: 3, tempo: 96 });
       player.host.startHosting();
       return { ...player, address };
     },
-    addGuests: (hostAddress, length) => Array.from({ length }, () => addGuest(hostAddress)),
+    addGuests: (hostAddress, guestCount) =>
+      Array.from({ length: guestCount }, () => addGuest(hostAddress)),
     async addComputer(answer = 'OK', name = 'Studio Mac') {
       const { device } = addDevice();
       const fullName = hasLongNames ? `${name} in the second-floor recording studio (2)` : name;

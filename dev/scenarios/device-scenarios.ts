@@ -10,7 +10,7 @@ const LONG_RECORDING_NAMES = [
   'Вариации на тему колыбельной для фортепиано в четыре руки',
 ];
 
-function rejectWith(message: string): () => Promise<never> {
+function createFailingCall(message: string): () => Promise<never> {
   return () => Promise.reject(new Error(message));
 }
 
@@ -60,12 +60,12 @@ export const DEVICE_SCENARIOS: Record<string, Scenario> = {
   'disk-full': createDiskFullScenario(),
   'database-failed': {
     path: '/recordings',
-    overridePlatform: () => ({ openDatabase: rejectWith('unable to open database file') }),
+    overridePlatform: () => ({ openDatabase: createFailingCall('unable to open database file') }),
   },
   'sound-bank-failed': {
     path: '/',
     overridePlatform({ audio }) {
-      const failRead = rejectWith('Simulated sound bank failure');
+      const failRead = createFailingCall('Simulated sound bank failure');
       return { audio: { ...audio, soundBank: { readPreset: failRead, readSample: failRead } } };
     },
     runSteps: ({ services }) => waitUntil(() => services.soundEngine.state.hasBankFailed),

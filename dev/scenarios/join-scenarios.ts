@@ -29,30 +29,30 @@ async function joinJam(simulation: Simulation): Promise<SimulatedHost> {
   return peer;
 }
 
-/** The app joins a jam, and then the host does `act`. */
+/** The app joins a jam, and then `runHostAction` runs. */
 function createJoinedScenario(
-  act: (peer: SimulatedHost) => void,
+  runHostAction: (peer: SimulatedHost) => void,
   isReached: (state: JamGuestState) => boolean,
 ): Scenario {
   return createConnectionScenario(async (simulation) => {
-    act(await joinJam(simulation));
+    runHostAction(await joinJam(simulation));
     await waitForGuest(simulation, isReached);
   });
 }
 
-/** The host does `prepare`, and then the app tries to join. */
+/** `prepareHost` runs, and then the app tries to join. */
 function createAttemptScenario(
-  prepare: (peer: SimulatedHost, simulation: Simulation) => void | Promise<void>,
+  prepareHost: (peer: SimulatedHost, simulation: Simulation) => void | Promise<void>,
   isReached: (state: JamGuestState) => boolean,
 ): Scenario {
   return createConnectionScenario(async (simulation) => {
-    await prepare(simulation.addHost(), simulation);
+    await prepareHost(simulation.addHost(), simulation);
     await requestToJoin(simulation);
     await waitForGuest(simulation, isReached);
   });
 }
 
-const goOffline = (peer: SimulatedHost): void => peer.network.setOnline(false);
+const disconnectHost = (peer: SimulatedHost): void => peer.network.setOnline(false);
 const isDisconnected = (state: JamGuestState): boolean => state.disconnection !== null;
 
 export const JOIN_SCENARIOS: Record<string, Scenario> = {
@@ -72,8 +72,8 @@ export const JOIN_SCENARIOS: Record<string, Scenario> = {
     await turnModeOn(simulation, 'join');
     await waitForGuest(simulation, ({ hosts }) => hosts.length === 2);
   }),
-  'join-joining': createAttemptScenario(goOffline, ({ status }) => status === 'joining'),
-  'join-unanswered': createAttemptScenario(goOffline, isDisconnected),
+  'join-joining': createAttemptScenario(disconnectHost, ({ status }) => status === 'joining'),
+  'join-unanswered': createAttemptScenario(disconnectHost, isDisconnected),
   'join-locked': createAttemptScenario((peer) => peer.host.setLocked(true), isDisconnected),
   'join-full': createAttemptScenario(async (peer, { addGuests }) => {
     addGuests(peer.address, MAX_GUEST_COUNT);
@@ -84,8 +84,11 @@ export const JOIN_SCENARIOS: Record<string, Scenario> = {
     (peer) => peer.host.setAllMuted(true),
     ({ session }) => session?.isMuted === true,
   ),
-  'join-reconnecting': createJoinedScenario(goOffline, ({ status }) => status === 'reconnecting'),
-  'join-lost': createJoinedScenario(goOffline, ({ status }) => status === 'lost'),
+  'join-reconnecting': createJoinedScenario(
+    disconnectHost,
+    ({ status }) => status === 'reconnecting',
+  ),
+  'join-lost': createJoinedScenario(disconnectHost, ({ status }) => status === 'lost'),
   'join-removed': createJoinedScenario((peer) => peer.host.removeGuest(1), isDisconnected),
   'join-host-left': createJoinedScenario(
     (peer) => peer.host.stopHosting(),

@@ -45,9 +45,9 @@ function createFixture(durationSeconds) {
     async render() {
       const buffer = await context.startRendering();
       const [left, right] = [0, 1].map((channel) => Array.from(buffer.getChannelData(channel)));
-      const slice = (startTime, endTime) =>
+      const sliceFrames = (startTime, endTime) =>
         left.slice(startTime * SAMPLE_RATE, endTime * SAMPLE_RATE);
-      return { left, right, slice };
+      return { left, right, sliceFrames };
     },
   };
 }
@@ -85,9 +85,9 @@ test('the flute plays A5 on its loop, long after the sample’s end', async () =
   const buffer = await createSampleStore(bank, graph).loadBuffer(preset.samples[voice.sampleIndex]);
 
   playSound({ ...voice, buffer }, 0);
-  const { slice } = await render();
+  const { sliceFrames } = await render();
 
-  expect(69 + 12 * Math.log2(getFrequencyHz(slice(3, 4)) / 440)).toBeCloseTo(81, 0);
+  expect(69 + 12 * Math.log2(getFrequencyHz(sliceFrames(3, 4)) / 440)).toBeCloseTo(81, 0);
 });
 
 test('a voice is silent until its start time', async () => {
@@ -103,19 +103,19 @@ test('the decay stops at the sustain level', async () => {
   const { tone, playSound, render } = createFixture(1);
 
   playSound(withEnvelope(tone, { holdSeconds: 0.1, decaySeconds: 1, sustainLevel: 0.75 }), 0);
-  const { slice } = await render();
+  const { sliceFrames } = await render();
 
-  expect(getDifferenceDb(slice(0.8, 1), slice(0, 0.1))).toBeCloseTo(-24, 0);
+  expect(getDifferenceDb(sliceFrames(0.8, 1), sliceFrames(0, 0.1))).toBeCloseTo(-24, 0);
 });
 
 test('the release falls 96 dB per release time, and the voice ends at -60 dB', async () => {
   const { tone, playSound, render } = createFixture(1.5);
 
   playSound(withEnvelope(tone, { releaseSeconds: 0.96 }), 0).release(0.5);
-  const { slice } = await render();
+  const { sliceFrames } = await render();
 
-  expect(getDifferenceDb(slice(0.8, 0.9), slice(0.4, 0.5))).toBeCloseTo(-30, 0);
-  expect(getPeak(slice(1.11, 1.5))).toBe(0);
+  expect(getDifferenceDb(sliceFrames(0.8, 0.9), sliceFrames(0.4, 0.5))).toBeCloseTo(-30, 0);
+  expect(getPeak(sliceFrames(1.11, 1.5))).toBe(0);
 });
 
 test('a note that is released at its start time is still heard', async () => {
@@ -132,9 +132,9 @@ test('the filter attenuates a tone two octaves above its cutoff by 24 dB', async
 
   playSound(tone, 0).release(0.2);
   playSound({ ...tone, filter }, 0.5);
-  const { slice } = await render();
+  const { sliceFrames } = await render();
 
-  expect(getDifferenceDb(slice(0.8, 1), slice(0, 0.2))).toBeCloseTo(-24, 0);
+  expect(getDifferenceDb(sliceFrames(0.8, 1), sliceFrames(0, 0.2))).toBeCloseTo(-24, 0);
 });
 
 test('the modulation envelope bends the pitch down to its sustain level', async () => {
@@ -143,7 +143,7 @@ test('the modulation envelope bends the pitch down to its sustain level', async 
 
   playSound({ ...tone, modulationEnvelope, pitchEnvelopeCents: 2400 }, 0);
 
-  expect(getFrequencyHz((await render()).slice(0.5, 1))).toBeCloseTo(880, 0);
+  expect(getFrequencyHz((await render()).sliceFrames(0.5, 1))).toBeCloseTo(880, 0);
 });
 
 test('a voice panned to the left is absent from the right', async () => {
@@ -162,8 +162,8 @@ test('four players halve the level', async () => {
   jam.playSound(jam.tone, 0);
 
   jam.mixer.setPlayerCount(4);
-  const [soloFrames, jamFrames] = [await solo.render(), await jam.render()].map(({ slice }) =>
-    slice(0.3, 0.5),
+  const [soloFrames, jamFrames] = [await solo.render(), await jam.render()].map(({ sliceFrames }) =>
+    sliceFrames(0.3, 0.5),
   );
 
   expect(getDifferenceDb(jamFrames, soloFrames)).toBeCloseTo(-6, 0);

@@ -114,15 +114,15 @@ export function createMemoryNetwork(clock: Clock): MemoryNetwork {
           };
         },
         browseServices(type, onServices) {
-          const callback = () =>
+          const reportServices = () =>
             onServices(
               [...advertisements]
                 .filter((entry) => entry.type === type)
                 .map((entry) => entry.service),
             );
-          browserCallbacks.add(callback);
+          browserCallbacks.add(reportServices);
           notifyBrowsers();
-          return () => void browserCallbacks.delete(callback);
+          return () => void browserCallbacks.delete(reportServices);
         },
       },
       getLocalAddresses: async () => [device.address],

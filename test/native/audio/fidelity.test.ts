@@ -95,8 +95,8 @@ describe('the sampler on the phone core, beside FluidSynth', () => {
       const actual = await renderWithSampler(notes);
       const expected = renderWithFluidSynth(notes, MASTER_GAIN / Math.sqrt(PLAYER_COUNT));
       for (const note of notes) {
-        const slice = (signal) => sliceStereo(signal, note.startMs, note.startMs + COMPARED_MS);
-        results.push({ ...note, ...compareNote(slice(actual), slice(expected)) });
+        const sliceNote = (signal) => sliceStereo(signal, note.startMs, note.startMs + COMPARED_MS);
+        results.push({ ...note, ...compareNote(sliceNote(actual), sliceNote(expected)) });
       }
     }
     console.info(
