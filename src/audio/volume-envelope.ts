@@ -53,6 +53,9 @@ export function scheduleVolumeEnvelope(
   if (envelope.sustainLevel === 1) return;
 
   const decayTime = startTime + getDecayStartSeconds(envelope);
+  // If Chromium's audio thread passes a short attack during these calls, the decay can otherwise
+  // start from 0, and the note is silent.
+  gain.setValueAtTime(peakGain, decayTime);
   gain.setTargetAtTime(0, decayTime, getTimeConstant(envelope.decaySeconds));
   const sustainAmplitude = getSustainAmplitude(envelope);
   if (sustainAmplitude > SILENT_AMPLITUDE) {

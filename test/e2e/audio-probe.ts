@@ -1,16 +1,17 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 declare global {
   interface Window {
     audioProbe: {
       analyser?: AnalyserNode;
-      /** The output's power in each frequency bin, summed since the launch. */
+      /** The output's power in each frequency bin, summed since the launch or `waitForSilence`. */
       spectrum: number[];
       sources: { startFrame: number; stopFrame: number; sampleRate: number }[];
     };
   }
 }
 
+const SILENCE_PEAK = 0.001;
 /** Relative to the strongest peak. */
 const PEAK_THRESHOLD_DB = -22;
 
@@ -79,6 +80,12 @@ export async function getAudibleNotes(page: Page, highestNote: number) {
     return isPeak ? [Math.round(69 + 12 * Math.log2((bin * binWidthHz) / 440))] : [];
   });
   return [...new Set(peakNotes)].filter((note) => note <= highestNote);
+}
+
+/** Waits until the output is silent, and makes `getAudibleNotes` forget what came before. */
+export async function waitForSilence(page: Page, timeout?: number) {
+  await expect.poll(() => getOutputPeak(page), { timeout }).toBeLessThan(SILENCE_PEAK);
+  await page.evaluate(() => void (window.audioProbe.spectrum = []));
 }
 
 export function clearSourceLog(page: Page) {

@@ -1,5 +1,11 @@
 import { expect, test } from '@playwright/test';
-import { clearSourceLog, getAudibleNotes, getOnsets, getOutputPeak } from './audio-probe';
+import {
+  clearSourceLog,
+  getAudibleNotes,
+  getOnsets,
+  getOutputPeak,
+  waitForSilence,
+} from './audio-probe';
 import {
   getLitCellIndices,
   getMonitoredNoteNames,
@@ -9,8 +15,6 @@ import {
 } from './play-page';
 import { relaunchApp } from './relaunch-app';
 import { createTouchscreen, getViewPoint } from './touchscreen';
-
-const SILENCE_PEAK = 0.001;
 
 test.use({ viewport: LANDSCAPE_PHONE, hasTouch: true });
 test.beforeEach(({ page }) => openPlay(page));
@@ -73,7 +77,7 @@ test('acceptance check 5: Arp Up at 1/8 and 120 BPM ascends every 250 ms, and st
   await page.waitForTimeout(2000);
   await finger.lift();
 
-  await expect.poll(() => getOutputPeak(page)).toBeLessThan(SILENCE_PEAK);
+  await waitForSilence(page);
   const { frames, sampleRate } = await getOnsets(page);
   const onsetsMs = frames.map((frame) => Math.round(((frame - frames[0]) / sampleRate) * 1000));
   expect(onsetsMs.slice(0, 8)).toEqual([0, 250, 500, 750, 1000, 1250, 1500, 1750]);
@@ -91,7 +95,7 @@ test('acceptance check 12: changing the key stops a held note', async ({ page })
   await tapView('key-option-2');
 
   await expect(page.getByTestId('strip-cell-0')).toHaveAccessibleName('D, degree 1');
-  await expect.poll(() => getOutputPeak(page)).toBeLessThan(SILENCE_PEAK);
+  await waitForSilence(page);
   expect(await getLitCellIndices(page)).toEqual([]);
 });
 
@@ -114,7 +118,7 @@ test('when the system cancels nine fingers, everything ends', async ({ page }) =
 
   await cancelAllTouches();
 
-  await expect.poll(() => getOutputPeak(page)).toBeLessThan(SILENCE_PEAK);
+  await waitForSilence(page);
   expect(await getLitCellIndices(page)).toEqual([]);
 });
 

@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { parseMidi } from 'midi-file';
 import { readFileSync } from 'node:fs';
-import { getAudibleNotes } from './audio-probe';
+import { getAudibleNotes, waitForSilence } from './audio-probe';
 import { findAxeViolations } from './find-axe-violations';
 import { LANDSCAPE_PHONE, openPlay } from './play-page';
 import { EMPTY_LIST_TEXT, recordSketch } from './recording-steps';
@@ -108,7 +108,7 @@ test('an opened recording scrolls its controls into a short window', async ({ pa
 
 test('playback sounds the recorded note while the playhead moves', async ({ page }) => {
   await recordSketch(page, [5], 1500);
-  await expect.poll(() => getAudibleNotes(page, 72)).toEqual([]);
+  await waitForSilence(page);
 
   await page.getByTestId('recording-row').click();
   await page.getByTestId('loop-button').click();

@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { CYCLE_FRAME_COUNT } from '../../../src/audio/waveforms';
-import { getAudibleNotes, getOutputPeak } from '../../e2e/audio-probe';
+import { getAudibleNotes, waitForSilence } from '../../e2e/audio-probe';
 import { getLitCellIndices } from '../../e2e/play-page';
 import { createVirtualNetwork, type VirtualNetwork } from '../network/virtual-network';
 import { startDesktopApp, STEP_TIMEOUT_MS, takeSampleLengths } from './desktop-app';
@@ -14,7 +14,6 @@ const SET_UP_TIMEOUT_MS = 15 * 60_000;
 const E_KEY = 'KeyD';
 const MARIMBA = 12;
 const FLUTE = 73;
-const SILENCE_PEAK = 0.001;
 
 jest.setTimeout(5 * 60_000);
 
@@ -54,13 +53,9 @@ async function joinListedHost(page: Page) {
   await page.getByTestId('jam-joined').waitFor();
 }
 
-async function waitForSilence(page: Page) {
-  await expectWithRetry.poll(() => getOutputPeak(page)).toBeLessThan(SILENCE_PEAK);
-}
-
 /** Holds note 64 on `player` until `listener` sounds it, and returns the samples that it used. */
 async function holdNote64(player: Page, listener: Page) {
-  await waitForSilence(listener);
+  await waitForSilence(listener, STEP_TIMEOUT_MS);
   await takeSampleLengths(listener);
   await player.keyboard.down(E_KEY);
   try {
