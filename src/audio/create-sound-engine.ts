@@ -42,7 +42,7 @@ export function createSoundEngine(dependencies: SoundEngineDependencies): SoundE
       console.warn('Reading the sound bank failed', error);
       notifier.showNotification({
         kind: 'error',
-        message: 'The instrument sounds could not be loaded.',
+        message: 'The instrument sounds couldn’t be loaded.',
         detail: 'You can keep playing with a simple tone.',
       });
     },
@@ -64,7 +64,7 @@ export function createSoundEngine(dependencies: SoundEngineDependencies): SoundE
     console.warn('The audio output failed', error);
     notifier.showNotification({
       kind: 'error',
-      message: 'The sound could not start.',
+      message: 'The sound couldn’t start.',
       detail: 'End any call, then play a note to try again.',
     });
   }

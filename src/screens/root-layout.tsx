@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { EscapeKeyContext } from '../ui/key-bindings';
+import { EscapeKeyContext } from '../ui/control-keys';
 import { ToastHost } from '../ui/toast-host';
 import { colors } from '../ui/tokens';
 import { PlayScreen } from './play/play-screen';

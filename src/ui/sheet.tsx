@@ -20,7 +20,7 @@ import {
 import Animated, { Easing, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
-import { useEscapeKey } from './key-bindings';
+import { useEscapeKey } from './control-keys';
 import { getSheetWidth, isWideWindow, SHEET_TRANSITION_MS } from './sheet-layout';
 import { returnToPlay, useSheetNavigation, type SheetNavigation } from './sheet-navigation';
 import { Text } from './text';

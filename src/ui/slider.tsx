@@ -2,7 +2,7 @@ import NativeSlider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clampNumber } from '../base/clamp-number';
-import { createKeyDownProps } from './key-bindings';
+import { createKeyDownProps } from './control-keys';
 import { colors, MIN_TOUCH_TARGET, radii } from './tokens';
 import { FOCUS_RING_STYLE } from './touchable';
 

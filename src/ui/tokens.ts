@@ -60,3 +60,6 @@ export const MIN_TOUCH_TARGET = 44;
 
 /** From this system font scale, grids use fewer columns. */
 export const LARGE_FONT_SCALE = 1.3;
+
+/** How long a light takes to go out after its note ends. */
+export const FADE_DURATION_MS = 180;

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { formatSpokenText } from '../theory/note-names';
-import { createKeyDownProps } from './key-bindings';
+import { createKeyDownProps } from './control-keys';
 import { colors, MIN_TOUCH_TARGET, spacing } from './tokens';
 
 export interface TouchableProps extends Pick<

@@ -1,9 +1,8 @@
 import { useContext } from 'react';
 import type { ViewStyle } from 'react-native';
 import type { CSSTransitionProperties } from 'react-native-reanimated';
+import { FADE_DURATION_MS } from '../../ui/tokens';
 import { ReducedMotionContext } from './surface/surface-context';
-
-const FADE_DURATION_MS = 180;
 
 export function useFadeDurationMs(): number {
   return useContext(ReducedMotionContext) ? 0 : FADE_DURATION_MS;

@@ -29,8 +29,8 @@ export function ProgressionsScreen(): ReactElement {
   return (
     <Sheet title="Progressions" testID="progressions-screen">
       <Text color={colors.secondaryText}>
-        Pick a well-known run of chords. Play marks the pad that comes next, or plays them all while
-        you solo.
+        Pick a well-known run of chords. The app marks the next pad, or plays them all while you
+        solo.
       </Text>
       {chosenId !== undefined && (
         <Button

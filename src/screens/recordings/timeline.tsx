@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useSnapshot } from 'valtio';
 import { clampNumber } from '../../base/clamp-number';
 import { formatDuration } from '../../base/format-duration';
-import { createKeyDownProps } from '../../ui/key-bindings';
+import { createKeyDownProps } from '../../ui/control-keys';
 import { colors, spacing } from '../../ui/tokens';
 import { FOCUS_RING_STYLE } from '../../ui/touchable';
 import { useServices } from '../services-context';

@@ -12,9 +12,9 @@ import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { SegmentedControl, type SegmentOption } from '../../ui/segmented-control';
 import { Sheet } from '../../ui/sheet';
-import { returnToPlay } from '../../ui/sheet-navigation';
 import { Switch } from '../../ui/switch';
 import { useServices } from '../services-context';
+import { replayTour } from '../tour/replay-tour';
 
 const LATENCY_OPTIONS: SegmentOption<LatencyMode>[] = [
   { value: 'low', label: 'Low' },
@@ -30,11 +30,6 @@ export function SettingsScreen(): ReactElement {
   const { settings, platform } = useServices();
   const { latencyMode, hapticsOn } = useSnapshot(settings.state);
 
-  function replayTour(): void {
-    settings.updateSettings({ tourCompleted: false });
-    returnToPlay();
-  }
-
   return (
     <Sheet title="Settings" testID="settings-screen">
       <Section title="Help">
@@ -44,7 +39,7 @@ export function SettingsScreen(): ReactElement {
             icon={GraduationCap}
             title="Replay tour"
             subtitle="Learn to play in five steps"
-            onPress={replayTour}
+            onPress={() => replayTour(settings)}
           />
           <ListRow
             testID="midi-monitor-button"

@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { FADE_DURATION_MS } from '../../../ui/tokens';
 import { useServices } from '../../services-context';
 import { BADGE_SIZE } from '../icon-badge';
 
-const FADE_DURATION_MS = 180;
 const RING_OFFSET = 4;
 
 interface ActivityLightProps {

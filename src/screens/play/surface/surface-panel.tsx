@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { useEscapeKey } from '../../../ui/key-bindings';
+import { useEscapeKey } from '../../../ui/control-keys';
 import { colors, radii } from '../../../ui/tokens';
 import { containsPoint, getRectStyle, type Rect } from '../layout/rect';
 import { LAYERS } from './pointer-tracker';

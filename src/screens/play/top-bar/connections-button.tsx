@@ -6,7 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { summarizeConnection, type ConnectionSummary } from '../../../network/connection-summary';
 import { colors, spacing } from '../../../ui/tokens';
@@ -15,6 +15,7 @@ import { useServices } from '../../services-context';
 import type { Rect } from '../layout/rect';
 import { SurfaceButton } from '../surface/surface-button';
 import { SurfaceText } from '../surface/surface-text';
+import { WarningDot } from './warning-dot';
 
 const ICONS: Record<ConnectionSummary['activity'], LucideIcon> = {
   off: WifiOff,
@@ -53,7 +54,7 @@ export function ConnectionsButton({ rect }: { rect: Rect }): ReactElement {
     >
       <Icon aria-hidden size={guestCount ? 18 : 20} color={HEALTH_COLORS[health]} />
       {guestCount ? <SurfaceText style={styles.count}>{guestCount}</SurfaceText> : null}
-      {health === 'impaired' && <View style={styles.warningDot} />}
+      {health === 'impaired' && <WarningDot />}
     </SurfaceButton>
   );
 }
@@ -61,13 +62,4 @@ export function ConnectionsButton({ rect }: { rect: Rect }): ReactElement {
 const styles = StyleSheet.create({
   button: { gap: 2 * spacing.hairline },
   count: { fontSize: 14, fontVariant: ['tabular-nums'] },
-  warningDot: {
-    position: 'absolute',
-    top: 5,
-    right: 5,
-    width: 7,
-    height: 7,
-    borderRadius: 4,
-    backgroundColor: colors.warning,
-  },
 });

@@ -4,10 +4,10 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getElement } from '../../../base/get-element';
-import { returnToPlay } from '../../../ui/sheet-navigation';
 import { colors, MIN_TOUCH_TARGET, radii, spacing } from '../../../ui/tokens';
 import { openSheet } from '../../open-sheet';
 import { useServices } from '../../services-context';
+import { replayTour } from '../../tour/replay-tour';
 import { expandRect, getBottom, getRight, splitIntoRows, type Rect } from '../layout/rect';
 import { LAYERS } from '../surface/pointer-tracker';
 import { SurfaceButton } from '../surface/surface-button';
@@ -22,13 +22,13 @@ export function HelpMenu({ rect }: { rect: Rect }): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const closeMenu = useCallback(() => setOpen(false), []);
 
-  function replayTour(): void {
-    returnToPlay();
-    settings.updateSettings({ tourCompleted: false });
-  }
-
   const items = [
-    { testID: 'help-tour', label: 'Take the Tour', Icon: Compass, onSelect: replayTour },
+    {
+      testID: 'help-tour',
+      label: 'Take the Tour',
+      Icon: Compass,
+      onSelect: () => replayTour(settings),
+    },
     {
       testID: 'help-shortcuts',
       label: 'Keyboard Shortcuts',

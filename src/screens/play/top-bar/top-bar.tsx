@@ -2,10 +2,8 @@ import ListMusic from 'lucide-react-native/icons/list-music';
 import Metronome from 'lucide-react-native/icons/metronome';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { toggleSetting } from '../../../settings/settings-actions';
-import { colors } from '../../../ui/tokens';
 import { useKeyLabels } from '../../keyboard/use-key-labels';
 import { openSheet } from '../../open-sheet';
 import { useServices } from '../../services-context';
@@ -18,6 +16,7 @@ import { HelpMenu } from './help-menu';
 import { Readout } from './readout';
 import { RecordButton } from './record-button';
 import { SetupButton } from './setup-button';
+import { WarningDot } from './warning-dot';
 
 interface TopBarProps {
   layout: PlayLayout;
@@ -84,7 +83,7 @@ export const TopBar = memo(function TopBar({
         rect={topBar.recordings}
         onPress={() => openSheet('/recordings')}
       >
-        {hasUnsavedRecording && <View style={styles.warningDot} />}
+        {hasUnsavedRecording && <WarningDot />}
       </BarButton>
       <ConnectionsButton rect={topBar.connections} />
       {topBar.help && <HelpMenu rect={topBar.help} />}
@@ -99,16 +98,4 @@ export const TopBar = memo(function TopBar({
       )}
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  warningDot: {
-    position: 'absolute',
-    top: 6,
-    right: 6,
-    width: 9,
-    height: 9,
-    borderRadius: 5,
-    backgroundColor: colors.warning,
-  },
 });
