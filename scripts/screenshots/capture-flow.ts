@@ -12,6 +12,8 @@ import {
 } from './displays';
 import { ANIMATION_DURATION_MS, createDriver, type Flow, type ScreenState } from './flow';
 
+/** Chromium paints newly scrolled-in content a few frames late. */
+const PAINT_DURATION_MS = 150;
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'screenshots');
 
 /** Saves each picture of `flow` whose name matches `namePattern`. */
@@ -64,6 +66,7 @@ async function capturePages(page: Page, pictureName: string, maxPageCount: numbe
   for (let pageIndex = 0; pageIndex < maxPageCount; pageIndex++) {
     const isLastPage = maxPageCount === 1 || (await scrollSheetToPage(page, pageIndex));
     const suffix = maxPageCount === 1 ? '' : `_${String(pageIndex + 1).padStart(2, '0')}`;
+    if (pageIndex > 0) await page.waitForTimeout(PAINT_DURATION_MS);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${pictureName}${suffix}.png`) });
     if (isLastPage) break;
   }

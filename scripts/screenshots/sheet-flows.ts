@@ -68,6 +68,7 @@ export const SHEET_FLOWS: Flow[] = [
       },
       {
         name: 'recording-player',
+        maxPageCount: 2,
         async runSteps({ page, tapViews }) {
           await page.getByRole('button', { name: 'Cancel' }).tap();
           await page.getByRole('button', { name: /^Play The chorus/ }).tap();

@@ -11,7 +11,7 @@ export interface ListRowProps extends Partial<Omit<TouchableProps, 'children'>> 
   subtitle?: string;
   /** A decoration, left out when large text needs the width. */
   icon?: LucideIcon;
-  /** In place of `icon`: a picture or an avatar. */
+  /** In place of `icon`: a picture or an avatar, left out likewise. */
   leading?: ReactNode;
   /** A row with `onPress` shows a chevron by default. Only a row without it may hold controls. */
   trailing?: ReactNode;
@@ -32,7 +32,7 @@ export function ListRow({
   const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const content = (
     <>
-      {Icon && !hasLargeText ? <Icon aria-hidden size={22} color={colors.text} /> : leading}
+      {!hasLargeText && (Icon ? <Icon aria-hidden size={22} color={colors.text} /> : leading)}
       <View style={styles.texts}>
         <Text variant="label">{title}</Text>
         {subtitle ? (

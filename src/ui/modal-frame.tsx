@@ -1,9 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatSpokenText } from '../theory/note-names';
-import { colors, radii, spacing } from './tokens';
+import { colors, LARGE_FONT_SCALE, radii, spacing } from './tokens';
 
 interface ModalFrameProps {
   accessibilityLabel: string;
@@ -29,6 +37,7 @@ export function ModalFrame({
   children,
 }: ModalFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const safeAreaPadding = {
     paddingTop: insets.top + spacing.large,
     paddingBottom: insets.bottom + spacing.large,
@@ -52,7 +61,11 @@ export function ModalFrame({
             bounces={false}
             contentContainerStyle={[styles.content, styles[position], safeAreaPadding]}
           >
-            <View testID={testID} onAccessibilityEscape={onRequestClose} style={styles.card}>
+            <View
+              testID={testID}
+              onAccessibilityEscape={onRequestClose}
+              style={[styles.card, hasLargeText && styles.wideCard]}
+            >
               {children}
             </View>
             {/* After the card, so that the first focus lands on one of the card's controls. */}
@@ -86,4 +99,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.large + spacing.small,
     backgroundColor: colors.surface,
   },
+  wideCard: { maxWidth: 600 },
 });

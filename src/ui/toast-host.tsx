@@ -1,14 +1,16 @@
+import { usePathname } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import type { Subscribe } from '../base/emitter';
 import type { Notification } from '../notifications/notifier';
 import { formatSpokenText } from '../theory/note-names';
+import { getSheetWidth, isWideWindow } from './sheet-layout';
 import { Text } from './text';
 import { colors, radii, spacing } from './tokens';
 
@@ -23,12 +25,15 @@ const TOAST_CONFIG: ToastConfig = {
   error: (toast) => renderToast(toast, CircleAlert, colors.danger),
 };
 
-/** Shows each notification over the top of the screen. Touches pass through it. */
+/** Shows each notification at the top of the screen, beside a side sheet. Touches pass through it. */
 export function ToastHost({ subscribe }: { subscribe: Subscribe<Notification> }): ReactElement {
   const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
+  const hasSideSheet = usePathname() !== '/' && isWideWindow(windowSize);
+  const marginRight = hasSideSheet ? getSheetWidth(windowSize, insets) : insets.right;
   useEffect(() => subscribe(showToast), [subscribe]);
   return (
-    <View style={[styles.host, { marginTop: insets.top }]}>
+    <View style={[styles.host, { marginTop: insets.top, marginLeft: insets.left, marginRight }]}>
       <Toast config={TOAST_CONFIG} topOffset={spacing.medium} swipeable={false} />
     </View>
   );
@@ -75,8 +80,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.medium + spacing.hairline,
+    width: '94%',
     maxWidth: 440,
-    marginHorizontal: spacing.large,
     paddingVertical: spacing.large,
     paddingHorizontal: spacing.large + spacing.hairline,
     borderWidth: 1,

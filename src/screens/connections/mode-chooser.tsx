@@ -13,6 +13,9 @@ interface ModeChooserProps {
   onSelect: (mode: ConnectionMode) => void;
 }
 
+/** Larger tiles would push the chosen mode's next step off a landscape phone's screen. */
+const MAX_FONT_SCALE = 1.5;
+
 export function ModeChooser({ selectedMode, onSelect }: ModeChooserProps): ReactElement {
   const { canHostJam } = useServices().platform;
   const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
@@ -36,7 +39,12 @@ export function ModeChooser({ selectedMode, onSelect }: ModeChooserProps): React
             style={[styles.option, columnStyle, { backgroundColor }]}
           >
             <Icon aria-hidden size={20} color={color} style={styles.icon} />
-            <Text variant="label" color={color} style={styles.label}>
+            <Text
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              variant="label"
+              color={color}
+              style={styles.label}
+            >
               {label}
             </Text>
           </Touchable>
@@ -60,10 +68,20 @@ function DisabledHost({ style }: { style: ViewStyle }): ReactElement {
     >
       <Icon aria-hidden size={20} color={colors.border} style={styles.icon} />
       <View style={styles.texts}>
-        <Text variant="label" color={colors.secondaryText} style={styles.label}>
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant="label"
+          color={colors.secondaryText}
+          style={styles.label}
+        >
           {label}
         </Text>
-        <Text variant="caption" color={colors.secondaryText} style={styles.reason}>
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant="caption"
+          color={colors.secondaryText}
+          style={styles.reason}
+        >
           Needs a tablet or computer
         </Text>
       </View>
@@ -85,7 +103,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.medium,
   },
   halfWidth: { flexBasis: '40%' },
-  fullWidth: { flexBasis: '100%' },
+  fullWidth: { flexBasis: '100%', paddingVertical: spacing.small },
   disabledOption: { backgroundColor: colors.panel },
   icon: { flexShrink: 0 },
   texts: { flex: 1 },

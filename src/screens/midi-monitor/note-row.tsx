@@ -21,6 +21,9 @@ interface NoteRowProps {
   tonality: Tonality;
 }
 
+/** Larger text would break each number onto a line of its own. */
+const MAX_FONT_SCALE = 1.5;
+
 export function NoteRow({ note, tonality }: NoteRowProps): ReactElement {
   const tone = findScaleTone(tonality, note.note);
   const pitchClassName = tone?.name ?? Note.pitchClass(Note.fromMidi(note.note));
@@ -41,17 +44,27 @@ export function NoteRow({ note, tonality }: NoteRowProps): ReactElement {
       style={styles.row}
     >
       <View style={[styles.badge, { backgroundColor: note.isSounding ? vivid : tint }]}>
-        <Text variant="label" color={note.isSounding ? colors.inverseText : vivid}>
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant="label"
+          color={note.isSounding ? colors.inverseText : vivid}
+        >
           {name}
         </Text>
       </View>
       <View style={styles.texts}>
-        <Text variant="label">{title}</Text>
-        <Text variant="caption" color={colors.secondaryText}>
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="label">
+          {title}
+        </Text>
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="caption" color={colors.secondaryText}>
           {details}
         </Text>
       </View>
-      <Text variant="caption" color={note.isSounding ? colors.text : colors.secondaryText}>
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        variant="caption"
+        color={note.isSounding ? colors.text : colors.secondaryText}
+      >
         {state}
       </Text>
     </View>

@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.medium,
   },
   time: { fontVariant: ['tabular-nums'] },
-  actions: { flexDirection: 'row', gap: spacing.small },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

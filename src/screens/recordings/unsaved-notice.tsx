@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
   notice: { gap: spacing.large, padding: spacing.large, backgroundColor: colors.panel },
   message: { flexDirection: 'row', gap: spacing.medium },
   text: { flex: 1 },
-  actions: { flexDirection: 'row', gap: spacing.small },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

@@ -133,7 +133,11 @@ function getFontSizes(
   const numeralText = numeral.base + 'x'.repeat(Math.ceil(numeral.suffix.length * 0.6));
   const textWidth = width - 2 * SLOT_PADDING;
   if (arrangement === 'list') {
-    const fontSize = fitFontSize(`${numeralText} ${slashSymbol}`, textWidth, height * 0.56);
+    const fontSize = fitFontSize(
+      `${numeralText} ${slashSymbol}`,
+      textWidth,
+      Math.min(height * 0.78, 14),
+    );
     return { numeralFontSize: fontSize, symbolFontSize: fontSize };
   }
   const maxNumeralFontSize = height * (arrangement === 'cards' ? 0.36 : 0.62);

@@ -12,7 +12,7 @@ import { IconBadge } from '../icon-badge';
 
 export function HostList(): ReactElement {
   const { guest } = useServices().connections;
-  const { hosts, hasSearchTimedOut } = useSnapshot(guest.state);
+  const { hosts, hasSearchTimedOut, hasDiscoveryFailed } = useSnapshot(guest.state);
 
   return (
     <Section title="Jams nearby">
@@ -28,7 +28,9 @@ export function HostList(): ReactElement {
             onPress={() => guest.joinHost(peerId)}
           />
         ))}
-        {hosts.length === 0 && <SearchStatus hasTimedOut={hasSearchTimedOut} />}
+        {hosts.length === 0 && !hasDiscoveryFailed && (
+          <SearchStatus hasTimedOut={hasSearchTimedOut} />
+        )}
       </Card>
       <AddressRow
         testID="join-address"

@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   digit: { letterSpacing: 0 },
-  stepText: { flex: 1, paddingTop: 3 },
+  stepText: { flex: 1, minWidth: 0, paddingTop: 3 },
 });

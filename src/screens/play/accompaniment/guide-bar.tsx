@@ -70,6 +70,7 @@ export function GuideBar({
         label={hasLoopLabel ? loopLabel : undefined}
         accessibilityLabel={loopLabel}
         icon={isLooping ? Square : Play}
+        isIconFilled
         isOn={isLooping}
         rect={loopRect}
         onPress={isLooping ? guide.stopLoop : guide.startLoop}

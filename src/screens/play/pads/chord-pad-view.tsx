@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
   keyCap: { position: 'absolute', top: spacing.small, left: spacing.small },
   tag: {
     position: 'absolute',
-    top: -8,
+    top: -5,
     right: -spacing.hairline,
     paddingHorizontal: spacing.small,
     borderRadius: radii.small,

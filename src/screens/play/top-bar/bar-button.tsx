@@ -5,7 +5,10 @@ import { colors, spacing } from '../../../ui/tokens';
 import { SurfaceButton, type SurfaceButtonProps } from '../surface/surface-button';
 import { SurfaceText } from '../surface/surface-text';
 
-type BarButtonProps = Omit<SurfaceButtonProps, 'accessibilityLabel'> & { icon?: LucideIcon } & (
+type BarButtonProps = Omit<SurfaceButtonProps, 'accessibilityLabel'> & {
+  icon?: LucideIcon;
+  isIconFilled?: boolean;
+} & (
     | { label: string; accessibilityLabel?: string }
     | { label?: undefined; accessibilityLabel: string }
   );
@@ -15,6 +18,7 @@ export function BarButton({
   label,
   accessibilityLabel,
   icon: Icon,
+  isIconFilled,
   style,
   children,
   ...buttonProps
@@ -27,7 +31,12 @@ export function BarButton({
       {...buttonProps}
     >
       {Icon && (
-        <Icon aria-hidden size={label ? 15 : 20} color={color} fill={label ? color : 'none'} />
+        <Icon
+          aria-hidden
+          size={label ? 15 : 20}
+          color={color}
+          fill={label || isIconFilled ? color : 'none'}
+        />
       )}
       {label !== undefined && (
         <SurfaceText color={color} style={styles.label}>
