@@ -2,8 +2,19 @@ import { expect, test, type Page } from '@playwright/test';
 import { findAxeViolations } from './find-axe-violations';
 import { DESKTOP_WINDOW, openPlay, PORTRAIT_PHONE } from './play-page';
 
+async function openProgressions(page: Page) {
+  await page.getByTestId('setup-button').click();
+  await page.getByTestId('progression-button').click();
+  await page.getByTestId('progressions-screen').waitFor();
+}
+
+async function openShortcuts(page: Page) {
+  await page.keyboard.press('F1');
+  await page.getByTestId('shortcut-list').waitFor();
+}
+
 async function chooseProgression(page: Page) {
-  await page.goto('/progressions');
+  await openProgressions(page);
   await page.getByRole('radio').first().click();
 }
 
@@ -15,8 +26,8 @@ const STATES: Record<string, (page: Page) => Promise<unknown>> = {
   'with the quality selector open': (page) => page.getByTestId('quality-button-3').click(),
   'with the Help menu open': (page) => page.getByTestId('help-button').click(),
   'with the progression guide': chooseProgression,
-  'under the list of progressions': (page) => page.goto('/progressions'),
-  'under the shortcut list': (page) => page.keyboard.press('F1'),
+  'under the list of progressions': openProgressions,
+  'under the shortcut list': openShortcuts,
 };
 
 for (const viewport of [DESKTOP_WINDOW, PORTRAIT_PHONE]) {
@@ -27,7 +38,6 @@ for (const viewport of [DESKTOP_WINDOW, PORTRAIT_PHONE]) {
       test(`axe finds no violation on Play ${stateName}`, async ({ page }) => {
         await openPlay(page);
         await enterState(page);
-        await page.getByTestId('strip').waitFor();
 
         expect(await findAxeViolations(page)).toEqual([]);
       });
