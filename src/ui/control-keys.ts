@@ -1,6 +1,9 @@
 import { createContext, use, useEffect } from 'react';
 import type { Subscribe } from '../base/emitter';
 
+/** A screen reader's counterpart of the arrow keys, for a control with an adjustable value. */
+export const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
 interface KeyDownProps {
   onKeyDown: (event: { key: string; preventDefault: () => void }) => void;
 }

@@ -2,7 +2,7 @@ import NativeSlider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clampNumber } from '../base/clamp-number';
-import { createKeyDownProps } from './control-keys';
+import { ADJUST_ACTIONS, createKeyDownProps } from './control-keys';
 import { colors, MIN_TOUCH_TARGET, radii } from './tokens';
 import { FOCUS_RING_STYLE } from './touchable';
 
@@ -22,7 +22,6 @@ interface SliderProps {
 }
 
 const THUMB_SIZE = 24;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The system's slider, inside a view that adds the keys and spoken value that it lacks in a browser. */
 export function Slider({

@@ -2,7 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Button } from '../../ui/button';
+import { RetryButton } from '../../ui/retry-button';
 import { StatusView } from '../../ui/status-view';
 import { colors } from '../../ui/tokens';
 import { useServices } from '../services-context';
@@ -28,12 +28,7 @@ export function AppErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
           title="The instrument ran into a problem"
           message="Try again. If this keeps happening, close the app and open it again."
         >
-          <Button
-            testID="retry-button"
-            label="Try again"
-            variant="primary"
-            onPress={() => void retry()}
-          />
+          <RetryButton onRetry={retry} />
         </StatusView>
       </ScrollView>
     </SafeAreaView>

@@ -1,6 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button } from '../../ui/button';
+import { RetryButton } from '../../ui/retry-button';
 import { Sheet } from '../../ui/sheet';
 import { StatusView } from '../../ui/status-view';
 
@@ -13,12 +13,7 @@ export function SheetErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
         title="This screen ran into a problem"
         message="Try again, or close it and keep playing."
       >
-        <Button
-          testID="retry-button"
-          label="Try again"
-          variant="primary"
-          onPress={() => void retry()}
-        />
+        <RetryButton onRetry={retry} />
       </StatusView>
     </Sheet>
   );

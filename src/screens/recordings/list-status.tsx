@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LibraryState } from '../../recording/recording-library';
 import { Button } from '../../ui/button';
+import { RetryButton } from '../../ui/retry-button';
 import { returnToPlay } from '../../ui/sheet-navigation';
 import { StatusView } from '../../ui/status-view';
 import { useServices } from '../services-context';
@@ -19,11 +20,7 @@ export function ListStatus({ status }: Pick<LibraryState, 'status'>): ReactEleme
           title="Couldn’t load your recordings"
           message="Nothing was deleted. Try again, or close and reopen the app."
         >
-          <Button
-            label="Try again"
-            variant="primary"
-            onPress={() => void library.loadRecordings()}
-          />
+          <RetryButton onRetry={library.loadRecordings} />
         </StatusView>
       )}
       {status === 'ready' && (

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useSnapshot } from 'valtio';
 import { clampNumber } from '../../base/clamp-number';
 import { formatDuration } from '../../base/format-duration';
-import { createKeyDownProps } from '../../ui/control-keys';
+import { ADJUST_ACTIONS, createKeyDownProps } from '../../ui/control-keys';
 import { colors, spacing } from '../../ui/tokens';
 import { FOCUS_RING_STYLE } from '../../ui/touchable';
 import { useServices } from '../services-context';
@@ -15,7 +15,6 @@ const PLAYHEAD_WIDTH = 2;
 const KNOB_SIZE = 8;
 /** One arrow key or screen-reader swipe moves by this fraction of the length. */
 const SEEK_STEP_FRACTION = 0.1;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Lays the playhead over `children`, and seeks on a tap, at the end of a drag, and by keys. */
 export function Timeline({ children }: { children: ReactNode }): ReactElement {
