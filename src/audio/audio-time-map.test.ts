@@ -46,7 +46,7 @@ test('the offset is measured again when audio time has stalled', () => {
   expect(timeMap.mapStartTime(2, 1450, 1650)).toBeCloseTo(5.35, 6);
 });
 
-test('a pattern that began a moment ago keeps its first gap', () => {
+test('a pattern that began 3 ms ago keeps its first interval', () => {
   const { timeMap } = createFixture();
 
   const firstTime = timeMap.mapStartTime(1, 997, 1222);
@@ -55,6 +55,6 @@ test('a pattern that began a moment ago keeps its first gap', () => {
   expect(secondTime - firstTime).toBeCloseTo(0.25, 6);
 });
 
-test('a start time in the past is the present', () => {
+test('a past start time maps to the current audio time', () => {
   expect(createFixture().timeMap.mapStartTime(1, 500, 1500)).toBeCloseTo(5, 6);
 });

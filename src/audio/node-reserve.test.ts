@@ -11,7 +11,7 @@ test('taking a node from a refilled reserve creates none', () => {
   expect(createNode).not.toHaveBeenCalled();
 });
 
-test('no node is handed out twice, also once the reserve is empty', () => {
+test('no node is returned twice, even after the reserve is empty', () => {
   const reserve = createNodeReserve(() => ({}));
   reserve.refill();
 

@@ -6,6 +6,7 @@ const PIANO = 0;
 const BRIGHT_PIANO = 1;
 const STRINGS = 48;
 const ALL_PROGRAMS = [...Array(PROGRAM_COUNT).keys()];
+const ALL_NOTES = [...Array(128).keys()];
 
 const soundBank = createDiskSoundBank();
 
@@ -21,7 +22,7 @@ function createCache() {
   return cache;
 }
 
-async function visitAllPrograms(cache) {
+async function loadEachProgram(cache) {
   for (const program of ALL_PROGRAMS) await cache.retainPrograms(0, [program]);
 }
 
@@ -36,14 +37,14 @@ test('presets share the buffer of a common sample', async () => {
   expect(brightPiano[0].buffer).toBe(piano[0].buffer);
 });
 
-test('at most 32 MB stay decoded after visiting all 128 sounds', async () => {
+test('at most 32 MB stay decoded after loading all 128 programs', async () => {
   const cache = createCache();
 
-  await visitAllPrograms(cache);
+  await loadEachProgram(cache);
 
   const buffers = new Set(
     ALL_PROGRAMS.flatMap((program) =>
-      ALL_PROGRAMS.flatMap((note) => cache.getSounds(program, note, 100) ?? []),
+      ALL_NOTES.flatMap((note) => cache.getSounds(program, note, 100) ?? []),
     ).map(({ buffer }) => buffer),
   );
   const byteCount = [...buffers].reduce((sum, { length }) => sum + 4 * length, 0);
@@ -55,7 +56,7 @@ test('a program that another channel retains is never evicted', async () => {
   const cache = createCache();
   await cache.retainPrograms(1, [STRINGS]);
 
-  await visitAllPrograms(cache);
+  await loadEachProgram(cache);
 
   expect(cache.getSounds(STRINGS, 60, 100)).not.toBeNull();
 });

@@ -3,8 +3,14 @@ import { resolveVoices } from './resolve-voices';
 import { PROGRAM_COUNT } from './sound-bank-format';
 
 const SAMPLE = {
-  ...{ file: 'piano', byteOffset: 0, byteLength: 2000, sampleRate: 22_050 },
-  ...{ rootNote: 60, pitchCorrectionCents: 0, loopStartFrame: 100, loopEndFrame: 900 },
+  file: 'piano',
+  byteOffset: 0,
+  byteLength: 2000,
+  sampleRate: 22_050,
+  rootNote: 60,
+  pitchCorrectionCents: 0,
+  loopStartFrame: 100,
+  loopEndFrame: 900,
 };
 
 function resolveZone(generators, { note = 60, velocity = 127, modulators = [] } = {}) {
@@ -53,15 +59,19 @@ test('a decay that scales by 100 timecents per key is half as long an octave up'
 
 test('the default velocity modulator makes gain the square of velocity', () => {
   const modulator = {
-    ...{ source: 'velocity', curve: 'concave', isDescending: true, isBipolar: false },
-    ...{ destination: 'initialAttenuation', amount: 960 },
+    source: 'velocity',
+    curve: 'concave',
+    isDescending: true,
+    isBipolar: false,
+    destination: 'initialAttenuation',
+    amount: 960,
   };
   const getGain = (velocity) => resolveZone({}, { velocity, modulators: [modulator] }).gain;
 
   expect(getGain(50) / getGain(100)).toBeCloseTo(0.25);
 });
 
-test('a fully open filter is left out', () => {
+test('a fully open filter is omitted', () => {
   expect(resolveZone({ modEnvToFilterFc: 1200 }).filter).toBeNull();
 });
 

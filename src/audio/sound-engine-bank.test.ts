@@ -3,6 +3,13 @@ import {
   createRunningEngineFixture,
 } from '../../test/fakes/audio-engine-fixture';
 
+async function createFailedBankFixture() {
+  const fixture = createEngineFixture();
+  fixture.platform.setBankFailing(true);
+  await fixture.engine.retainPrograms(0, [0]);
+  return fixture;
+}
+
 describe('the sound bank', () => {
   beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
   afterEach(() => jest.restoreAllMocks());
@@ -32,23 +39,30 @@ describe('the sound bank', () => {
     expect(engine.state.loadingPrograms).toEqual([]);
   });
 
-  test('a failed bank gives tones and one error notification', async () => {
-    const { platform, engine, notifications, holdNote } = createEngineFixture();
-    platform.setBankFailing(true);
+  test('a note is a tone when its program fails to load', async () => {
+    const { platform, holdNote } = await createFailedBankFixture();
 
-    await engine.retainPrograms(0, [0, 1]);
-    await engine.retainPrograms(0, [0]);
     holdNote(69);
 
     expect(platform.getSoundingNotes()).toMatchObject([{ note: 69, program: null }]);
+  });
+
+  test('repeated failures give one error notification', async () => {
+    const { engine, notifications } = await createFailedBankFixture();
+
+    await engine.retainPrograms(0, [0, 1]);
+
     expect(notifications).toMatchObject([{ kind: 'error' }]);
+  });
+
+  test('a failure sets hasBankFailed', async () => {
+    const { engine } = await createFailedBankFixture();
+
     expect(engine.state.hasBankFailed).toBe(true);
   });
 
   test('retaining a failed program reads it again', async () => {
-    const { platform, engine } = createEngineFixture();
-    platform.setBankFailing(true);
-    await engine.retainPrograms(0, [0]);
+    const { platform, engine } = await createFailedBankFixture();
 
     platform.setBankFailing(false);
     await engine.retainPrograms(0, [0]);

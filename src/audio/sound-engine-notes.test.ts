@@ -33,7 +33,7 @@ describe('live notes', () => {
     expect(platform.getSoundingNotes().map(({ modulation }) => modulation)).toEqual([90, null, 0]);
   });
 
-  test('the quietest note gives way at the voice limit', async () => {
+  test('the quietest note is stolen at the voice limit', async () => {
     const { platform, holdNote, getSoundingPitches } = await createRunningEngineFixture();
     holdNote(60);
     holdNote(61, { velocity: 20 });
@@ -43,7 +43,7 @@ describe('live notes', () => {
     expect(getSoundingPitches()).toEqual([60, ...Array(platform.maxVoiceCount - 1).fill(72)]);
   });
 
-  test('no timer runs once every note has died away', async () => {
+  test('no timer runs once every release has ended', async () => {
     const { clock, holdNote } = await createRunningEngineFixture();
 
     holdNote(60)();

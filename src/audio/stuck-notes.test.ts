@@ -1,39 +1,21 @@
 import * as fc from 'fast-check';
-import { createFakeAudioPlatform } from '../../test/fakes/fake-audio-platform';
-import { createFakeClock } from '../../test/fakes/fake-clock';
-import { createNoteId } from '../midi/events';
-import { createSoundEngine } from './create-sound-engine';
+import { createEngineFixture } from '../../test/fakes/audio-engine-fixture';
 
+/** Each action takes at most one argument, an integer in 0..127. */
 function createFixture(startDelayMs) {
-  const clock = createFakeClock();
-  const platform = createFakeAudioPlatform(clock);
+  const { clock, platform, engine, holdNote, scheduleNote, advanceByMs } = createEngineFixture();
   platform.setStartDelayMs(startDelayMs);
-  const notifier = { showNotification: () => {} };
-  const engine = createSoundEngine({ platform, clock, notifier, latencyMode: 'low' });
-  const heldAttacks = [];
+  const releaseCallbacks = [];
   const scheduledNoteIds = [];
-  const createAttack = (note) => ({
-    ...{ noteId: createNoteId(), channel: 0, part: 'strip', note, velocity: 100, program: 0 },
-  });
-  const sendEvent = (type, attack) =>
-    engine.sendEvent({ type, timeMs: clock.getTimeMs(), ...attack });
 
   const actions = {
-    holdNote(note) {
-      heldAttacks.push(createAttack(note));
-      sendEvent('noteOn', heldAttacks.at(-1));
+    holdNote: (note) => releaseCallbacks.push(holdNote(note)),
+    releaseOldestNote: () => releaseCallbacks.shift()?.(),
+    scheduleNote: (delayMs) => scheduledNoteIds.push(scheduleNote(60, clock.getTimeMs() + delayMs)),
+    cancelNewestNote() {
+      if (scheduledNoteIds.length > 0) engine.cancelNote(scheduledNoteIds.pop());
     },
-    releaseNote: () => heldAttacks.splice(0, 1).forEach((attack) => sendEvent('noteOff', attack)),
-    scheduleNote(delayMs) {
-      const attack = createAttack(60);
-      scheduledNoteIds.push(attack.noteId);
-      engine.scheduleNote({ ...attack, startTimeMs: clock.getTimeMs() + delayMs, durationMs: 90 });
-    },
-    cancelNote: () => scheduledNoteIds.splice(-1).forEach(engine.cancelNote),
-    async advanceTime(durationMs) {
-      clock.advanceByMs(durationMs);
-      await new Promise((resolve) => setImmediate(resolve));
-    },
+    advanceByMs,
     changeLatency: (value) => engine.setLatencyMode(value % 2 === 0 ? 'low' : 'normal'),
     interruptOutput: platform.interruptOutput,
     endInterruption: platform.endInterruption,
@@ -41,7 +23,7 @@ function createFixture(startDelayMs) {
     suspendOutput: engine.suspendOutput,
     resumeOutput: engine.resumeOutput,
   };
-  return { platform, actions, heldAttacks };
+  return { platform, actions, releaseCallbacks };
 }
 
 const stepArbitrary = fc.tuple(
@@ -49,22 +31,22 @@ const stepArbitrary = fc.tuple(
   fc.integer({ min: 0, max: 127 }),
 );
 
-test('after any sequence of notes and disturbances, only the next touch sounds', async () => {
+test('after any sequence of notes and output events, only the next note sounds', async () => {
   const property = fc.asyncProperty(
     fc.constantFrom(0, 50),
     fc.array(stepArbitrary, { maxLength: 40, size: 'max' }),
     async (startDelayMs, steps) => {
-      const { platform, actions, heldAttacks } = createFixture(startDelayMs);
+      const { platform, actions, releaseCallbacks } = createFixture(startDelayMs);
       for (const [name, value] of steps) await actions[name](value);
-      while (heldAttacks.length > 0) actions.releaseNote();
+      releaseCallbacks.forEach((releaseNote) => releaseNote());
 
       actions.resumeOutput();
       actions.holdNote(72);
-      for (const durationMs of [0, 100, 1000]) await actions.advanceTime(durationMs);
+      for (const durationMs of [0, 100, 1000]) await actions.advanceByMs(durationMs);
 
       expect(platform.getSoundingNotes().map(({ note }) => note)).toEqual([72]);
     },
   );
 
   await fc.assert(property, { seed: 1, numRuns: 200 });
-}, 60_000);
+});
