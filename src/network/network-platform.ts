@@ -49,7 +49,7 @@ export interface DiscoveredService {
 
 export interface ServiceDiscovery {
   advertiseService: (service: ServiceAdvertisement, onError: (error: Error) => void) => Unsubscribe;
-  /** `onServices` receives the whole list after each change. */
+  /** The list starts empty, and `onServices` receives all of it after each change. */
   browseServices: (
     type: ServiceType,
     onServices: (services: DiscoveredService[]) => void,

@@ -87,6 +87,22 @@ describe('searching', () => {
       hosts: [{ name: 'Room 4' }],
     });
   });
+
+  test('drops a host that left between a failed scan and the next', async () => {
+    const { addGuestDevice, advanceByMs } = await createEmptyJam();
+    const guest = addGuestDevice();
+    const browseServices = jest.spyOn(guest.network.discovery, 'browseServices');
+    guest.jam.startSearching();
+    await advanceByMs(10);
+    const [, , onError] = browseServices.mock.calls[0];
+    // A real scan reports only changes, so one that finds nothing never calls `onServices`.
+    browseServices.mockReturnValue(() => {});
+
+    onError(new Error('scan failed'));
+    await advanceByMs(5000);
+
+    expect(guest.jam.state.hosts).toEqual([]);
+  });
 });
 
 describe('joining', () => {

@@ -92,3 +92,14 @@ test('reports a browse error and browses again', async () => {
     computers: [{ name: 'Studio' }],
   });
 });
+
+test('drops a computer that left between one scan and the next', async () => {
+  const { phone, settings, sender } = await createSenderFixture();
+  // A real scan reports only changes, so one that finds nothing never calls `onServices`.
+  jest.spyOn(phone.discovery, 'browseServices').mockReturnValue(() => {});
+
+  // A new name restarts the scan, as an error does.
+  settings.updateSettings({ deviceName: 'Red Owl' });
+
+  expect(sender.state.computers).toEqual([]);
+});

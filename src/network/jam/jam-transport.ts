@@ -85,7 +85,10 @@ export function createJamTransport(network: NetworkPlatform, clock: Clock): JamT
       const onServices = (services: DiscoveredService[]): void => onHosts(listHosts(services));
       return restartOnError(
         clock,
-        (onError) => network.discovery.browseServices(SERVICE_TYPE, onServices, onError),
+        (onError) => {
+          onHosts([]);
+          return network.discovery.browseServices(SERVICE_TYPE, onServices, onError);
+        },
         discoveryFailures.emit,
       );
     },

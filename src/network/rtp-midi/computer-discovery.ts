@@ -37,6 +37,7 @@ export function startComputerDiscovery(options: ComputerDiscoveryOptions): Unsub
     return () => {
       stopAdvertising();
       stopBrowsing();
+      state.computers = [];
     };
   }
 
@@ -64,7 +65,6 @@ export function startComputerDiscovery(options: ComputerDiscoveryOptions): Unsub
     unsubscribeFromSettings();
     stopWatchingAddresses();
     stopServices();
-    state.computers = [];
   };
 }
 
