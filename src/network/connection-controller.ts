@@ -5,7 +5,7 @@ import type { NetworkPlatform } from './network-platform';
 
 export type NetworkMode = Exclude<ConnectionMode, 'off'>;
 
-/** The controller calls the last three only on the mode that it has started. */
+/** The controller stops, suspends and resumes only the mode that it has started. */
 export interface ModeLifecycle {
   startMode: () => void;
   stopMode: () => void;
@@ -30,7 +30,7 @@ export interface ConnectionController {
   state: Readonly<ConnectionState>;
   /** Stops the running mode and, once local network access is granted, starts `mode`. */
   selectMode: (mode: ConnectionMode) => void;
-  /** Goes on from the permission explanation to the system's prompt. */
+  /** Proceeds from the permission explanation to the system's prompt. */
   acceptExplanation: () => void;
   /** Stops the running mode, and leaves it in the `connectionMode` setting to be resumed. */
   stopRunningMode: () => void;

@@ -5,7 +5,7 @@ export function formatGuestCount(guestCount: number): string {
   return `${guestCount} ${guestCount === 1 ? 'guest' : 'guests'}`;
 }
 
-/** Says to a guest why a jam or an attempt to join it ended, and what to do next. */
+/** `message` is why a jam or an attempt to join it ended, and `detail` is what to do next. */
 export function describeDisconnection({ reason, hostName }: Disconnection): {
   message: string;
   detail: string;

@@ -33,17 +33,17 @@ export function createMidiMode(
 ): ModeLifecycle & { state: Readonly<MidiModeState> } {
   const state = proxy<MidiModeState>({ sender: null });
   let lifecycle: 'stopped' | 'active' | 'suspended' = 'stopped';
-  /** A new sender waits for the last one's ports, so that it gets the port number computers know. */
+  /** A new sender waits for the previous one's ports, so that its port number is the same. */
   let isClosingPorts = false;
 
-  function startSenderIfDue(): void {
+  function startSenderIfReady(): void {
     if (lifecycle === 'active' && !isClosingPorts) state.sender ??= startSender();
   }
 
   function activateMode(): void {
     lifecycle = 'active';
     state.sender?.resumeSender();
-    startSenderIfDue();
+    startSenderIfReady();
   }
 
   async function stopMode(): Promise<void> {
@@ -54,7 +54,7 @@ export function createMidiMode(
     isClosingPorts = true;
     await sender.stopSender();
     isClosingPorts = false;
-    startSenderIfDue();
+    startSenderIfReady();
   }
 
   return {

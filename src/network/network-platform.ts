@@ -57,7 +57,7 @@ export interface ServiceDiscovery {
   ) => Unsubscribe;
 }
 
-/** Nothing here touches the network until one of its functions is called. */
+/** Nothing here uses the network until one of its functions is called. */
 export interface NetworkPlatform {
   /** Port 0 picks a free port. Rejects if the port is in use. */
   openSocket: (port: number, handlers: SocketHandlers) => Promise<DatagramSocket>;

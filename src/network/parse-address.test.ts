@@ -38,7 +38,7 @@ test.each([
   ['::', 'single device'],
   ['fd00:::1', 'isn’t a complete address'],
   ['1'.repeat(201), 'too long'],
-])('refuses %j and names the cause', (input, cause) => {
+])('rejects %j and names the cause', (input, cause) => {
   expect(parseAddress(input, DEFAULT_PORT)).toEqual({
     isValid: false,
     message: expect.stringContaining(cause),

@@ -16,17 +16,17 @@ export type AddressResult =
 
 /** Accepts `192.168.1.20`, `192.168.1.20:5004`, `fe80::1%en0` and `[fe80::1%en0]:5004`. */
 export function parseAddress(input: string, defaultPort: number): AddressResult {
-  if (input.length > MAX_INPUT_LENGTH) return refuseAddress('That is too long for an address.');
+  if (input.length > MAX_INPUT_LENGTH) return rejectAddress('That is too long for an address.');
   const text = normalizeInput(input);
-  if (text === '') return refuseAddress('Type the address, like 192.168.1.20.');
+  if (text === '') return rejectAddress('Type the address, like 192.168.1.20.');
 
   const { host, portText = String(defaultPort) } = splitPort(text);
   const result = host.includes(':') ? parseIpv6(host) : parseIpv4(host);
-  if ('message' in result) return refuseAddress(result.message);
+  if ('message' in result) return rejectAddress(result.message);
 
   const port = Number(portText);
   if (!/^\d+$/.test(portText) || port < 1 || port > MAX_PORT) {
-    return refuseAddress(`The number after the colon must be from 1 to ${MAX_PORT}.`);
+    return rejectAddress(`The number after the colon must be from 1 to ${MAX_PORT}.`);
   }
   return { isValid: true, socketAddress: { address: result.address, port } };
 }
@@ -39,9 +39,9 @@ export function formatAddress({ address, port }: SocketAddress, defaultPort: num
 
 type HostResult = { address: string } | { message: string };
 
-const MULTICAST_RESULT = { message: 'That address doesn’t belong to a single device.' };
+const NON_UNICAST_RESULT = { message: 'That address doesn’t belong to a single device.' };
 
-function refuseAddress(message: string): AddressResult {
+function rejectAddress(message: string): AddressResult {
   return { isValid: false, message };
 }
 
@@ -74,7 +74,7 @@ function parseIpv4(host: string): HostResult {
     return { message: 'Each of the four numbers must be from 0 to 255.' };
   }
   const [firstOctet = 0] = octets;
-  if (firstOctet === 0 || firstOctet >= FIRST_MULTICAST_OCTET) return MULTICAST_RESULT;
+  if (firstOctet === 0 || firstOctet >= FIRST_MULTICAST_OCTET) return NON_UNICAST_RESULT;
   return { address: octets.join('.') };
 }
 
@@ -86,6 +86,6 @@ function parseIpv6(host: string): HostResult {
   }
   const mappedIpv4 = /^::ffff:(.+\..+)$/.exec(address)?.[1];
   if (mappedIpv4) return parseIpv4(mappedIpv4);
-  if (/^(ff..:|[0:]+$)/.test(address)) return MULTICAST_RESULT;
+  if (/^(ff..:|[0:]+$)/.test(address)) return NON_UNICAST_RESULT;
   return { address: address + zone };
 }

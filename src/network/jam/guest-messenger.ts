@@ -21,12 +21,12 @@ export interface GuestMessengerOptions {
   session: Readonly<JamSessionSummary>;
 }
 
-/** Builds and sends everything that a guest says to its host. */
+/** Builds and sends every message from a guest to its host. */
 export interface GuestMessenger {
   sendHello: () => void;
   /** Starts sending what the instrument plays. Idempotent. */
   attachOutput: () => void;
-  /** Stops sending what the instrument plays, and tells the host that nothing is held. */
+  /** Stops sending what the instrument plays, and sends an empty note state. */
   detachOutput: () => void;
   sendBye: () => void;
 }
@@ -53,7 +53,8 @@ export function createGuestMessenger(
     };
   }
 
-  function getName(): string {
+  /** Cached, because every `hello` needs it and `sanitizeName` segments graphemes. */
+  function getSanitizedName(): string {
     const stored = settings.getSettings().deviceName;
     if (stored !== deviceName.stored) deviceName = { stored, sanitized: sanitizeName(stored) };
     return deviceName.sanitized;
@@ -61,7 +62,7 @@ export function createGuestMessenger(
 
   function sendHello(): void {
     const echo = clockSync.getEcho();
-    transport.send({ t: 'hello', ...createCommonFields(), name: getName(), echo });
+    transport.send({ t: 'hello', ...createCommonFields(), name: getSanitizedName(), echo });
   }
 
   return {

@@ -85,8 +85,8 @@ export function createGuestRoster(
     );
   }
 
-  /** A heartbeat that the guest's `bye` overtook must not admit it again. */
-  function isOvertaken(hello: HelloMessage, address: SocketAddress, guest: RemoteGuest): boolean {
+  /** A heartbeat that is reordered after the guest's `bye` must not admit it again. */
+  function isStaleHello(hello: HelloMessage, address: SocketAddress, guest: RemoteGuest): boolean {
     return (
       isSameAddress(guest.address, address) &&
       isSequenceStale(hello.seq, guest.lastSequence) &&
@@ -99,7 +99,7 @@ export function createGuestRoster(
     findGuestOnChannel,
     admitGuest(hello, address) {
       const former = findFormerGuest(hello.from, address);
-      if (former && isOvertaken(hello, address, former.guest)) return { result: 'ignored' };
+      if (former && isStaleHello(hello, address, former.guest)) return { result: 'ignored' };
       if (isRemoved(hello, address)) return { result: 'refused', reason: 'removed' };
       if (state.isLocked && former?.reason !== 'timeout') {
         return { result: 'refused', reason: 'locked' };

@@ -60,31 +60,31 @@ export function createGuestSession(options: GuestSessionOptions): GuestSession {
   }
 
   function runHeartbeat(): void {
-    const silenceMs = clock.getTimeMs() - lastPacketAtMs;
-    if (silenceMs >= PEER_TIMEOUT_MS) {
-      if (status === 'joining')
+    const idleDurationMs = clock.getTimeMs() - lastPacketAtMs;
+    if (idleDurationMs >= PEER_TIMEOUT_MS) {
+      if (status === 'joining') {
         return onDisconnection(isSocketOpen ? 'unanswered' : 'socketFailed');
+      }
       stopFollowing();
       setStatus('lost');
-    } else if (silenceMs >= HEARTBEAT_TIMEOUT_MS && status === 'joined') {
+    } else if (idleDurationMs >= HEARTBEAT_TIMEOUT_MS && status === 'joined') {
       setStatus('reconnecting');
     }
     messenger.sendHello();
   }
 
   function handleMessage({ message, remote, receivedAtMs }: ReceivedMessage): void {
-    // Only the host has been told `peerId`.
+    // `peerId` is sent only to the host.
     if (message.recipientId !== peerId) return;
-    // A host with several interfaces can answer from any of them, and a silent one may have moved.
     const isFromHost = hostAddress === null || isSameAddress(remote, hostAddress);
     if (message.t === 'hello') {
-      if (status === 'joined' && (!isFromHost || isSequenceStale(message.seq, lastSequence)))
-        return;
-      handleHello(message, remote, receivedAtMs);
+      const isInSequence = isFromHost && !isSequenceStale(message.seq, lastSequence);
+      // While not joined, the host may answer from another address, or with a restarted `seq`.
+      if (isInSequence || status !== 'joined') handleHello(message, remote, receivedAtMs);
     } else if (isFromHost && message.t === 'bye') {
       onDisconnection('hostLeft');
     } else if (isFromHost && message.t === 'kick' && message.reason !== 'timeout') {
-      // After a timeout, the next heartbeat reclaims the slot.
+      // After a timeout, the next heartbeat reclaims the channel.
       onDisconnection(message.reason ?? 'removed');
     }
   }
@@ -129,7 +129,7 @@ export function createGuestSession(options: GuestSessionOptions): GuestSession {
     cancelHeartbeats?.();
     cancelHeartbeats = null;
     isSocketOpen = false;
-    transport.close();
+    transport.closeSocket();
   }
 
   transport.connect({ addresses: hostAddresses });
@@ -138,7 +138,7 @@ export function createGuestSession(options: GuestSessionOptions): GuestSession {
       if (cancelHeartbeats) return;
       lastPacketAtMs = clock.getTimeMs();
       cancelHeartbeats = clock.startInterval(runHeartbeat, HEARTBEAT_INTERVAL_MS);
-      transport.open(port, handlePort);
+      transport.openSocket(port, handlePort);
     },
     closeConnection() {
       messenger.detachOutput();

@@ -1,9 +1,9 @@
 import type { DiscoveredHost } from './jam-transport';
 
 /**
- * `reconnecting`: the host has been silent for 1.5 s, or the app is suspended.
- * `lost`: the host has been silent for 10 s. The user's own settings are back, and the guest
- * still returns by itself if the host answers.
+ * `reconnecting`: no packet from the host for 1.5 s, or the app is suspended.
+ * `lost`: no packet from the host for 10 s. The user's own settings are restored, and the guest
+ * still rejoins if the host answers.
  */
 export type ConnectionStatus = 'joining' | 'joined' | 'reconnecting' | 'lost';
 

@@ -11,7 +11,7 @@ export interface HostFollowerDependencies {
 
 /** Applies a host's key, scale, tempo, beat and chord to this device. */
 export interface HostFollower {
-  /** Changes only what differs, so a heartbeat that brings no news reschedules nothing. */
+  /** Changes only what differs, so an unchanged `sharedState` reschedules nothing. */
   followHost: (sharedState: SharedState, hostClockOffsetMs: number) => void;
   stopFollowing: () => void;
 }

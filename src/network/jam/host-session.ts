@@ -1,4 +1,5 @@
 import { LOCAL_CHANNEL } from '../../midi/events';
+import type { CancelTimer } from '../../timing/clock';
 import type { SocketAddress } from '../network-platform';
 import { createGuestRoster } from './guest-roster';
 import type { JamHostState } from './host-state';
@@ -30,7 +31,7 @@ export interface HostSession {
   setAllMuted: (isMuted: boolean) => void;
   /** The socket is open: guests have the whole peer timeout to answer. */
   startHeartbeats: () => void;
-  /** The socket is closed: notes end, and guests keep their slots however long that lasts. */
+  /** The socket is closed: notes end, and guests keep their channels however long that lasts. */
   stopHeartbeats: () => void;
   endSession: () => void;
 }
@@ -43,7 +44,7 @@ export function createHostSession(options: HostSessionOptions): HostSession {
   const repeater = createRepeater(clock, broadcastHello);
   const sharedStateSource = watchSharedState(options, publishChange);
   const unsubscribeFromMessages = transport.onMessage(handleMessage);
-  let cancelHeartbeats: (() => void) | null = null;
+  let cancelHeartbeats: CancelTimer | null = null;
 
   function sendHello(guest: RemoteGuest): void {
     const hello: HelloMessage = {

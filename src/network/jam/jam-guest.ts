@@ -1,9 +1,6 @@
 import { proxy } from 'valtio/vanilla';
 import { createEmitter, type Subscribe, type Unsubscribe } from '../../base/emitter';
 import { getElement } from '../../base/get-element';
-import type { Accompaniment } from '../../instrument/accompaniment';
-import type { SettingsStore } from '../../settings/settings-store';
-import type { BeatGrid } from '../../timing/beat-grid';
 import type { Clock } from '../../timing/clock';
 import type { Scheduler } from '../../timing/scheduler';
 import type { NetworkPlatform, SocketAddress } from '../network-platform';
@@ -15,19 +12,17 @@ import type {
   JamGuestStatus,
   JamSessionSummary,
 } from './guest-state';
+import type { HostFollowerDependencies } from './host-follower';
 import { startHostSearch } from './host-search';
 import { createJamTransport } from './jam-transport';
 import { createPeerId, type RandomBytesSource } from './peer-identity';
 import { JAM_PORT } from './protocol-constants';
 
-export interface JamGuestDependencies {
+export interface JamGuestDependencies extends HostFollowerDependencies {
   network: NetworkPlatform;
   clock: Clock;
   getRandomBytes: RandomBytesSource;
-  settings: SettingsStore;
-  beatGrid: BeatGrid;
   scheduler: Scheduler;
-  accompaniment: Accompaniment;
 }
 
 /** The host sees the settings `deviceName` and `instrumentPreset`. */
@@ -49,7 +44,7 @@ export interface JamGuest {
   resumeConnection: () => void;
 }
 
-/** Touches the network only while its status is not `off`. */
+/** Uses the network only while its status is not `off`. */
 export function createJamGuest(dependencies: JamGuestDependencies): JamGuest {
   const { network, clock, getRandomBytes } = dependencies;
   const state = proxy<JamGuestState>({
@@ -130,7 +125,7 @@ export function createJamGuest(dependencies: JamGuestDependencies): JamGuest {
     if (!isSuspended) guestSession.openConnection();
   }
 
-  transport.onDiscoveryFailure((hasFailed) => (state.hasDiscoveryFailed = hasFailed));
+  transport.subscribeToDiscoveryFailures((hasFailed) => (state.hasDiscoveryFailed = hasFailed));
 
   return {
     state,

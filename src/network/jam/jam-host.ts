@@ -1,10 +1,8 @@
 import { proxy } from 'valtio/vanilla';
 import type { DisplayNameResult } from '../../base/display-name';
 import { createEmitter, type Subscribe, type Unsubscribe } from '../../base/emitter';
-import type { SettingsStore } from '../../settings/settings-store';
-import type { BeatGrid } from '../../timing/beat-grid';
+import { hasSettingChanged } from '../../settings/settings-store';
 import type { Clock } from '../../timing/clock';
-import type { Scheduler } from '../../timing/scheduler';
 import type { NetworkPlatform } from '../network-platform';
 import { formatAddress } from '../parse-address';
 import { watchLocalAddresses } from '../watch-local-addresses';
@@ -15,16 +13,14 @@ import { createJamTransport } from './jam-transport';
 import { createPeerId, type RandomBytesSource } from './peer-identity';
 import { JAM_PORT } from './protocol-constants';
 import type { JamSoundEngine } from './remote-guest';
+import type { SharedStateDependencies } from './shared-state-source';
 
 const FALLBACK_SESSION_NAME = 'Jam';
 
-export interface JamHostDependencies {
+export interface JamHostDependencies extends SharedStateDependencies {
   network: NetworkPlatform;
   clock: Clock;
   getRandomBytes: RandomBytesSource;
-  settings: SettingsStore;
-  beatGrid: BeatGrid;
-  scheduler: Scheduler;
   soundEngine: JamSoundEngine;
 }
 
@@ -35,9 +31,9 @@ export interface JamHost {
   /** Notifies of each note's start and end, outside React. */
   subscribeToActivity: Subscribe<GuestActivity>;
   startHosting: () => void;
-  /** Says `bye` to every guest and forgets the jam. */
+  /** Sends `bye` to every guest and resets `state`. */
   stopHosting: () => void;
-  /** For the background: ends the notes and closes the socket. Guests keep their slots. */
+  /** For the background: ends the notes and closes the socket. Guests keep their channels. */
   suspendConnection: () => void;
   resumeConnection: () => void;
   /** Saves a valid name as `jamSessionName`. */
@@ -51,7 +47,7 @@ export interface JamHost {
   setLocked: (isLocked: boolean) => void;
 }
 
-/** Touches the network only from `startHosting` to `stopHosting`. */
+/** Uses the network only from `startHosting` to `stopHosting`. */
 export function createJamHost(dependencies: JamHostDependencies): JamHost {
   const { network, clock, getRandomBytes, settings } = dependencies;
   const state = proxy(createInitialHostState());
@@ -75,7 +71,7 @@ export function createJamHost(dependencies: JamHostDependencies): JamHost {
 
   function openSocket(): void {
     state.status = 'starting';
-    transport.open(port, (openPort) => {
+    transport.openSocket(port, (openPort) => {
       if (openPort === null) stopServing('failed');
       else startServing(openPort);
     });
@@ -98,9 +94,9 @@ export function createJamHost(dependencies: JamHostDependencies): JamHost {
     stopWatchingAddresses?.();
   }
 
-  transport.onDiscoveryFailure((hasFailed) => (state.hasDiscoveryFailed = hasFailed));
-  settings.subscribe(({ current, previous }) => {
-    if (current.jamSessionName === previous.jamSessionName) return;
+  transport.subscribeToDiscoveryFailures((hasFailed) => (state.hasDiscoveryFailed = hasFailed));
+  settings.subscribe((change) => {
+    if (!hasSettingChanged(change, ['jamSessionName'])) return;
     sessionName = readSessionName();
     if (state.status === 'hosting') advertiseSession();
   });
@@ -126,13 +122,13 @@ export function createJamHost(dependencies: JamHostDependencies): JamHost {
       session?.endSession();
       session = null;
       stopServing('off');
-      transport.close();
+      transport.closeSocket();
       Object.assign(state, createInitialHostState());
     },
     suspendConnection() {
       if (!session) return;
       stopServing('suspended');
-      transport.close();
+      transport.closeSocket();
     },
     resumeConnection() {
       if (state.status === 'suspended') openSocket();

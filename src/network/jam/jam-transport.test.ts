@@ -16,8 +16,8 @@ async function createTransports() {
   const hosts: DiscoveredHost[] = [];
   receiver.onMessage(({ message }) => receivedMessages.push(message));
   sender.browse((currentHosts) => hosts.splice(0, hosts.length, ...currentHosts));
-  await new Promise((resolve) => receiver.open(RECEIVER.port, resolve));
-  await new Promise((resolve) => sender.open(0, resolve));
+  await new Promise((resolve) => receiver.openSocket(RECEIVER.port, resolve));
+  await new Promise((resolve) => sender.openSocket(0, resolve));
   return { clock, receiverDevice, receiver, sender, receivedMessages, hosts };
 }
 
@@ -33,7 +33,7 @@ test('delivers a message to an advertised peer after connecting to it', async ()
   expect(receivedMessages).toEqual([NOTE]);
 });
 
-test('passes on at most 100 packets from one source in 100 ms', async () => {
+test('delivers at most 100 packets from one source in 100 ms', async () => {
   const { clock, sender, receivedMessages } = await createTransports();
 
   for (let index = 0; index < 500; index += 1) {

@@ -37,13 +37,13 @@ export interface ReceivedMessage {
 }
 
 export interface JamTransport {
-  /** Keeps a socket open until `close`, and replaces it if it fails. */
-  open: (preferredPort: number, onPort: PortListener) => void;
-  close: () => void;
+  /** Keeps a socket open until `closeSocket`, and replaces it if it fails. */
+  openSocket: (preferredPort: number, onPort: PortListener) => void;
+  closeSocket: () => void;
   advertise: (host: { peerId: string; name: string; port: number }) => Unsubscribe;
   browse: (onHosts: (hosts: DiscoveredHost[]) => void) => Unsubscribe;
   /** Notifies whether `advertise` or `browse` is failing. Both restart by themselves. */
-  onDiscoveryFailure: Subscribe<boolean>;
+  subscribeToDiscoveryFailures: Subscribe<boolean>;
   /** Sets the default destination of `send`, which tries each of the peer's addresses in turn. */
   connect: (peer: Pick<DiscoveredHost, 'addresses'>) => void;
   send: (message: JamMessage, destination?: SocketAddress) => void;
@@ -71,8 +71,8 @@ export function createJamTransport(network: NetworkPlatform, clock: Clock): JamT
   }
 
   return {
-    open: socket.openSocket,
-    close: socket.closeSocket,
+    openSocket: socket.openSocket,
+    closeSocket: socket.closeSocket,
     advertise({ peerId, name, port }) {
       const service = { type: SERVICE_TYPE, name: peerId, port, txt: { v: '1', name } } as const;
       return restartOnError(
@@ -92,7 +92,7 @@ export function createJamTransport(network: NetworkPlatform, clock: Clock): JamT
         discoveryFailures.emit,
       );
     },
-    onDiscoveryFailure: discoveryFailures.subscribe,
+    subscribeToDiscoveryFailures: discoveryFailures.subscribe,
     connect({ addresses }) {
       peerAddresses = addresses;
       connectedAtMs = clock.getTimeMs();

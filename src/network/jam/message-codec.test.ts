@@ -16,7 +16,7 @@ test('decodes a note with only the seven basic fields', () => {
   expect(decodeValue(NOTE)).toEqual(NOTE);
 });
 
-test('drops fields that it does not know', () => {
+test('drops unknown fields', () => {
   expect(decodeValue({ ...NOTE, aftertouch: 3 })).toEqual(NOTE);
 });
 
@@ -64,7 +64,13 @@ test('accepts 1,200 bytes and ignores 1,201', () => {
 test('fits the largest hello of a guest in one datagram', () => {
   const timeMs = 99_999_999_999; // Three years of uptime.
   const hello: JamMessage = {
-    ...{ v: 1, t: 'hello', from: 'f'.repeat(32), ch: 8, n: 0, vel: 0, ts: timeMs },
+    v: 1,
+    t: 'hello',
+    from: 'f'.repeat(32),
+    ch: 8,
+    n: 0,
+    vel: 0,
+    ts: timeMs,
     seq: 2 ** 32 - 1,
     name: '語'.repeat(MAX_NAME_CODE_UNITS),
     preset: 127,

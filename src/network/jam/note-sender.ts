@@ -28,15 +28,15 @@ export interface NoteSenderOptions {
   clock: Clock;
   getHostClockOffsetMs: () => number;
   /** Sends a `note` or a `cc` with the current note state. */
-  sendChange: (type: 'note' | 'cc', number: number, value: number) => void;
+  sendChange: (type: 'note' | 'cc', noteOrController: number, value: number) => void;
   /** Sends a `hello` with the current note state. */
   sendHello: () => void;
 }
 
-/** Tracks what this device's instrument plays, and decides when the host is told. */
+/** Tracks what this device's instrument plays, and decides when it is sent to the host. */
 export interface NoteSender extends NoteOutput {
   getNoteState: () => Omit<GuestState, 'preset'>;
-  /** Forgets every note and the modulation, and cancels every timer. */
+  /** Clears every note and the modulation, and cancels every timer. */
   resetNotes: () => void;
 }
 

@@ -23,7 +23,7 @@ test('allows the key again in the next window', () => {
   expect(limiter.tryAcquire('first')).toBe(true);
 });
 
-test('forgets its counts rather than hold more than 1,024 keys', () => {
+test('clears its counts rather than hold more than 1,024 keys', () => {
   const { limiter } = createExhaustedLimiter();
 
   for (let index = 0; index < 1024; index += 1) limiter.tryAcquire(`key ${index}`);

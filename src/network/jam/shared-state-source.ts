@@ -20,8 +20,8 @@ export function watchSharedState(
   { settings, beatGrid, scheduler }: SharedStateDependencies,
   onChange: () => void,
 ): SharedStateSource {
-  const cleanups = [
-    beatGrid.acquireGrid(0),
+  const releaseGrid = beatGrid.acquireGrid(0);
+  const subscriptions = [
     beatGrid.subscribe(onChange),
     settings.subscribe((change) => {
       if (hasSettingChanged(change, ['key', 'scale', 'tempo', 'guestsFollowHost'])) onChange();
@@ -43,7 +43,9 @@ export function watchSharedState(
         chord: scheduler.getCurrentChord(),
       };
     },
-    // In reverse, so that releasing the grid does not call `onChange`.
-    stopWatching: () => cleanups.reverse().forEach((cleanup) => cleanup()),
+    stopWatching() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      releaseGrid();
+    },
   };
 }

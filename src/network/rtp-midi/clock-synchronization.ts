@@ -4,7 +4,7 @@ import { getTimestamp, TICKS_PER_MS } from './timestamps';
 
 /** The first exchanges are close together, so that the peer's clock estimate settles quickly. */
 const INITIAL_INTERVALS_MS = [500, 500, 1500, 1500, 1500, 1500, 1500];
-/** With the retries below, a peer that vanishes times out within 10 s. */
+/** With the retries below, an unreachable peer times out within 10 s. */
 const STEADY_INTERVAL_MS = 5000;
 const RETRY_INTERVAL_MS = 250;
 const MAX_UNANSWERED_COUNT = 19;
@@ -60,7 +60,7 @@ export function startClockSynchronization(
     if (unansweredCount === MAX_UNANSWERED_COUNT + 1) onTimeout();
   }
 
-  /** Returns `null` if `echoedTimestamp` is not a recent timestamp of ours. */
+  /** Returns `null` if `echoedTimestamp` is not a recent local timestamp. */
   function measureRoundTripMs(echoedTimestamp: bigint, receivedAtMs: number): number | null {
     // Some peers echo only the low 32 bits.
     const tickCount = Number(getLocalTimestamp(receivedAtMs) - (echoedTimestamp & 0xffffffffn)) | 0;

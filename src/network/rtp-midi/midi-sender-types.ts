@@ -12,7 +12,7 @@ export interface DiscoveredComputer {
 export type MidiConnection =
   /** The ports are being opened, or are closed because the sender is suspended or stopped. */
   | { status: 'closed' }
-  /** The ports could not be opened, or broke. `reason` is technical. It is retried every 2 s. */
+  /** The ports could not be opened, or failed. `reason` is technical. It is retried every 2 s. */
   | { status: 'failed'; reason: string }
   /** No session: a computer can invite this device, or the user can pick one. */
   | { status: 'waiting' }
@@ -56,6 +56,6 @@ export interface MidiSender {
   suspendSender: () => void;
   /** On return to the foreground: reopens the ports and invites the computer that was connected. */
   resumeSender: () => void;
-  /** Ends the notes and the session for good. It resolves when the ports close, after 250 ms. */
+  /** Ends the notes and the session permanently. It resolves when the ports close, after 250 ms. */
   stopSender: () => Promise<void>;
 }

@@ -58,7 +58,7 @@ export function startMidiSender(dependencies: MidiSenderDependencies): MidiSende
     (connection) => (state.connection = connection),
   );
 
-  /** The ports stay open for a moment longer than this, while the last session drains. */
+  /** `false` while the last session drains, although the ports are still open. */
   function isListening(): boolean {
     return state.port !== null;
   }

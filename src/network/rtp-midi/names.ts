@@ -24,7 +24,7 @@ export function getSessionName(deviceName: string): string {
   return truncateText(deviceName, MAX_SESSION_NAME_OCTET_COUNT, countUtf8Bytes) || DEFAULT_NAME;
 }
 
-/** Makes a name from the network fit to show: one line, of bounded length. */
+/** Reduces an untrusted `name` to one line of bounded length. */
 export function sanitizePeerName(name: string): string {
   return truncateText(name, MAX_PEER_NAME_OCTET_COUNT, countUtf8Bytes)
     .replace(/\p{Cc}/gu, ' ')
