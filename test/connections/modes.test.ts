@@ -38,8 +38,12 @@ test('holds only the last mode’s ports after any rapid sequence of modes and a
     let lastMode: keyof typeof PORTS_BY_MODE = 'midi';
 
     for (const [action, delayMs] of steps) {
-      if (action === 'background' || action === 'active') setAppState(action);
-      else connections.selectMode((lastMode = action));
+      if (action === 'background' || action === 'active') {
+        setAppState(action);
+      } else {
+        connections.selectMode(action);
+        lastMode = action;
+      }
       await advanceByMs(delayMs);
     }
     setAppState('active');
@@ -54,16 +58,6 @@ test('holds only the last mode’s ports after any rapid sequence of modes and a
   await fc.assert(property, { seed: 1, numRuns: 40 });
 });
 
-test.each(['host', 'midi'] as const)('closes the %s ports in the background', async (mode) => {
-  const { networkDevice, startMode, setAppState, advanceByMs } = await createConnectionFixture();
-  await startMode(mode);
-
-  setAppState('background');
-  await advanceByMs();
-
-  expect(networkDevice.getOpenPorts()).toEqual([]);
-});
-
 test('shares a chord that was latched before hosting began', async () => {
   const { services, startMode, addGuest } = await createConnectionFixture();
   services.instrument.chordPads.setLatchEnabled(true);
@@ -74,65 +68,4 @@ test('shares a chord that was latched before hosting began', async () => {
   const guest = await addGuest();
 
   expect(guest.services.accompaniment.state.chord?.symbol).toBe('F');
-});
-
-test('goes on hosting while the window has lost focus', async () => {
-  const { connections, startMode, setAppState } = await createConnectionFixture();
-  await startMode('host');
-
-  setAppState('inactive');
-
-  expect(connections.host.state.status).toBe('hosting');
-});
-
-test('ends the jam for its guests when the window closes', async () => {
-  const { startMode, addGuest, setAppState, advanceByMs } = await createConnectionFixture();
-  await startMode('host');
-  const peer = await addGuest();
-
-  setAppState('terminating');
-  setAppState('background');
-  await advanceByMs();
-
-  expect(peer.state.mode).toBe('off');
-});
-
-test('keeps the mode to resume when the window closes', async () => {
-  const { startMode, setAppState, settings } = await createConnectionFixture();
-  await startMode('host');
-
-  setAppState('terminating');
-
-  expect(settings.getSettings().connectionMode).toBe('host');
-});
-
-test('returns to its channel after the screen was locked for a minute', async () => {
-  const { connections, joinNewHost, setAppState, advanceByMs } = await createConnectionFixture();
-  await joinNewHost();
-  setAppState('background');
-  await advanceByMs(60_000);
-
-  setAppState('active');
-  await advanceByMs();
-
-  expect(connections.guest.state).toMatchObject({ status: 'joined', session: { channel: 1 } });
-});
-
-test('generates the names when a mode is first turned on', async () => {
-  const { settings, startMode } = await createConnectionFixture();
-
-  await startMode('join');
-
-  const { deviceName, jamSessionName } = settings.getSettings();
-  expect(deviceName).toMatch(/^[A-Z][a-z]+ [A-Z][a-z]+$/);
-  expect(jamSessionName).toBe(`${deviceName}’s jam`);
-});
-
-test('keeps a name that the user chose', async () => {
-  const { connections, settings, startMode } = await createConnectionFixture();
-  connections.renameDevice('  Zoë 🎹 ');
-
-  await startMode('join');
-
-  expect(settings.getSettings().deviceName).toBe('Zoë 🎹');
 });

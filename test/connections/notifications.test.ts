@@ -11,7 +11,7 @@ test('the host’s bye turns a guest off, with a notification', async () => {
   expect(messages).toEqual(['The host ended Room 4']);
 });
 
-test('tells a guest that it was removed', async () => {
+test('notifies a guest that it was removed', async () => {
   const { messages, joinNewHost, advanceByMs } = await createConnectionFixture();
   const peer = await joinNewHost();
 
@@ -21,7 +21,7 @@ test('tells a guest that it was removed', async () => {
   expect(messages).toEqual(['The host removed you from Room 4']);
 });
 
-test('tells a guest that it was muted and unmuted', async () => {
+test('notifies a guest that it was muted and unmuted', async () => {
   const { messages, joinNewHost, advanceByMs } = await createConnectionFixture();
   const peer = await joinNewHost();
 
@@ -33,7 +33,7 @@ test('tells a guest that it was muted and unmuted', async () => {
   expect(messages).toEqual(['The host muted you', 'The host can hear you again']);
 });
 
-test('tells a guest that the host was lost, and that it is back', async () => {
+test('notifies a guest that the host was lost, and that it is back', async () => {
   const { messages, joinNewHost, advanceByMs } = await createConnectionFixture();
   const peer = await joinNewHost();
 
@@ -45,7 +45,7 @@ test('tells a guest that the host was lost, and that it is back', async () => {
   expect(messages).toEqual(['Lost touch with Room 4', 'Back in Room 4']);
 });
 
-test('says nothing when a guest leaves by itself', async () => {
+test('shows no notification when the user leaves a jam', async () => {
   const { connections, messages, joinNewHost, advanceByMs } = await createConnectionFixture();
   await joinNewHost();
 

@@ -13,6 +13,10 @@ const GUEST_COUNT = 8;
 const MAX_CLOCK_DRIFT_PPM = 100;
 /** A note that reaches the host later than this after it was played counts as missed. */
 const MAX_ONSET_DELAY_MS = 200;
+/** A scheduled note can be early by the clock error. */
+const MAX_ONSET_LEAD_MS = 20;
+/** Prime, so that samples fall on every phase of the heartbeat. */
+const BEAT_SAMPLE_INTERVAL_MS = 997;
 /** Joining and the first clock samples happen before this. */
 const WARM_UP_MS = 5000;
 
@@ -23,21 +27,22 @@ interface Onset {
   timeMs: number;
 }
 
-/** Pairs each heard onset with one played onset of its pitch, and counts those left over. */
-function countUnpairedOnsets(played: Onset[], heard: Onset[]) {
+/** Pairs each onset `sounded` on the host with one `played` onset of its pitch. */
+function countUnpairedOnsets(played: Onset[], sounded: Onset[]) {
   let pairCount = 0;
   for (const note of new Set(played.map((onset) => onset.note))) {
-    const heardTimesMs = heard.filter((onset) => onset.note === note).map(({ timeMs }) => timeMs);
+    const soundedTimesMs = sounded
+      .filter((onset) => onset.note === note)
+      .map(({ timeMs }) => timeMs);
     let index = 0;
     for (const { timeMs } of played.filter((onset) => onset.note === note)) {
-      // A scheduled note can be early by the clock error.
-      while (heardTimesMs[index] < timeMs - 20) index += 1;
-      if (!(heardTimesMs[index] <= timeMs + MAX_ONSET_DELAY_MS)) continue;
+      while (soundedTimesMs[index] < timeMs - MAX_ONSET_LEAD_MS) index += 1;
+      if ((soundedTimesMs[index] ?? Infinity) > timeMs + MAX_ONSET_DELAY_MS) continue;
       index += 1;
       pairCount += 1;
     }
   }
-  return { missedCount: played.length - pairCount, extraCount: heard.length - pairCount };
+  return { missedCount: played.length - pairCount, extraCount: sounded.length - pairCount };
 }
 
 export type ClassroomResult = Awaited<ReturnType<typeof simulateClassroom>>;
@@ -66,33 +71,33 @@ export async function simulateClassroom(
   const endTimeMs = clock.getTimeMs() + durationMs;
   const players = guests.map((guest) => {
     const played: Onset[] = [];
-    const heard: Onset[] = [];
+    const sounded: Onset[] = [];
     const channel = guest.jam.state.session?.channel;
     const logOnset = (onsets: Onset[], onsetChannel: unknown) => (event: PerformanceEvent) => {
       if (event.type !== 'noteOn' || event.channel !== onsetChannel) return;
       onsets.push({ note: event.note, part: event.part, timeMs: clock.getTimeMs() });
     };
     guest.scheduler.subscribe(logOnset(played, 0));
-    host.sound.output.subscribe(logOnset(heard, channel));
+    host.sound.output.subscribe(logOnset(sounded, channel));
     const context = { ...guest, random, output: guest.scheduler };
     startPlayer(createInstrument(context, createChordQualityStore()), clock, random, endTimeMs);
-    return { played, heard };
+    return { played, sounded };
   });
 
   const beatErrorsMs: number[] = [];
   const stopSampling = clock.startInterval(() => {
     beatErrorsMs.push(...guests.map((guest) => getBeatErrorMs(host, guest)));
-  }, 997);
+  }, BEAT_SAMPLE_INTERVAL_MS);
   clock.advanceByMs(durationMs);
   stopSampling();
-  // Every player has let go within 3 s. The guests stay, so no timeout ends a stuck note.
+  // Every input is released within 3 s. The guests stay joined, so no timeout ends a stuck note.
   clock.advanceByMs(5000);
 
   const sumValues = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
   function measurePart(part: Part) {
     const selectPart = (onsets: Onset[]) => onsets.filter((onset) => onset.part === part);
-    const counts = players.map(({ played, heard }) =>
-      countUnpairedOnsets(selectPart(played), selectPart(heard)),
+    const counts = players.map(({ played, sounded }) =>
+      countUnpairedOnsets(selectPart(played), selectPart(sounded)),
     );
     const noteCount = sumValues(players.map(({ played }) => selectPart(played).length));
     return {

@@ -1,5 +1,4 @@
 import { createAccompaniment } from '../../src/instrument/accompaniment';
-import { createNoteId, LOCAL_CHANNEL, type Part } from '../../src/midi/events';
 import { createJamGuest } from '../../src/network/jam/jam-guest';
 import { createJamHost } from '../../src/network/jam/jam-host';
 import type { Settings } from '../../src/settings/settings-schema';
@@ -7,8 +6,10 @@ import { createSettingsStore } from '../../src/settings/settings-store';
 import { createBeatGrid } from '../../src/timing/beat-grid';
 import type { Clock } from '../../src/timing/clock';
 import { createScheduler } from '../../src/timing/scheduler';
+import { createNotePlayer } from '../connections/note-player';
 import { createEventLog, SILENT_OUTPUT } from '../fakes/event-log';
 import { createFakeClock } from '../fakes/fake-clock';
+import { flushPromises } from '../fakes/flush-promises';
 import { createMemoryNetwork, type LinkModel, type Transmission } from '../fakes/memory-network';
 import { createSeededRandom } from '../fakes/seeded-random';
 
@@ -24,6 +25,7 @@ export interface DeviceOptions {
 }
 
 export type JamNetwork = ReturnType<typeof createJamNetwork>;
+export type Jam = Awaited<ReturnType<typeof createJam>>;
 export type HostDevice = ReturnType<JamNetwork['addHostDevice']>;
 export type GuestDevice = ReturnType<JamNetwork['addGuestDevice']>;
 
@@ -38,7 +40,7 @@ function createDeviceClock(clock: Clock, { clockOffsetMs = 0, clockDriftPpm = 0 
     ...clock,
     getTimeMs: () => clock.getTimeMs() * rate + offsetMs,
     /** A monotonic clock falls behind while its device sleeps. */
-    loseTimeMs: (durationMs: number) => void (offsetMs -= durationMs),
+    rewindByMs: (durationMs: number) => void (offsetMs -= durationMs),
   };
 }
 
@@ -51,7 +53,7 @@ export function createJamNetwork() {
 
   async function advanceByMs(durationMs: number) {
     for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= ADVANCE_STEP_MS) {
-      await new Promise(setImmediate);
+      await flushPromises();
       clock.advanceByMs(Math.min(remainingMs, ADVANCE_STEP_MS));
     }
   }
@@ -97,32 +99,10 @@ export function createJamNetwork() {
   function addGuestDevice(options: DeviceOptions = {}) {
     const settings = { deviceName: `Player ${deviceCount}`, ...options.settings };
     const device = addDevice({ ...options, settings });
-    const { scheduler } = device;
-    const createAttack = (note: number, part: Part) => {
-      const program = device.settings.getSettings().instrumentPreset;
-      return { noteId: createNoteId(), channel: LOCAL_CHANNEL, part, note, velocity: 96, program };
-    };
     return {
       ...device,
+      ...createNotePlayer(device.clock, device.scheduler),
       jam: createJamGuest(device),
-      /** Returns the function that releases the note. */
-      pressNote(note: number, part: Part = 'strip') {
-        const attack = createAttack(note, part);
-        scheduler.sendEvent({ type: 'noteOn', timeMs: device.clock.getTimeMs(), ...attack });
-        return () =>
-          scheduler.sendEvent({ type: 'noteOff', timeMs: device.clock.getTimeMs(), ...attack });
-      },
-      /** Returns the function that cancels the note. */
-      scheduleNote(note: number, delayMs: number, durationMs: number) {
-        const attack = createAttack(note, 'chord');
-        const startTimeMs = device.clock.getTimeMs() + delayMs;
-        scheduler.scheduleNote({ ...attack, startTimeMs, durationMs });
-        return () => scheduler.cancelNote(attack.noteId);
-      },
-      setModulation(value: number) {
-        const timeMs = device.clock.getTimeMs();
-        scheduler.sendEvent({ type: 'modulation', timeMs, channel: LOCAL_CHANNEL, value });
-      },
     };
   }
 
@@ -182,4 +162,20 @@ export async function createEmptyJam(hostOptions?: DeviceOptions) {
 export async function createJam(options: { host?: DeviceOptions; guest?: DeviceOptions } = {}) {
   const jam = await createEmptyJam(options.host);
   return { ...jam, guest: await jam.joinGuest(options.guest) };
+}
+
+/** A running jam, and a guest that lists it as `hostPeerId` and has not joined. */
+export async function createJamWithSearchingGuest() {
+  const jam = await createEmptyJam();
+  const guest = jam.addGuestDevice();
+  guest.jam.startSearching();
+  await jam.advanceByMs(10);
+  return { ...jam, guest, hostPeerId: guest.jam.state.hosts[0].peerId };
+}
+
+/** As `createJam`, with seven more guests. */
+export async function createFullJam() {
+  const jam = await createJam();
+  for (let index = 0; index < 7; index += 1) await jam.joinGuest();
+  return jam;
 }

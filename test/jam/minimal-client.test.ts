@@ -1,4 +1,4 @@
-import { createEmptyJam } from './jam-fixture';
+import { createEmptyJam, createFullJam } from './jam-fixture';
 
 /** The client sends only the seven required fields: no `seq`, no heartbeat, no note state. */
 async function createJamWithMinimalClient() {
@@ -30,7 +30,7 @@ test('plays on the assigned channel, not on the one in its packet', async () => 
   ]);
 });
 
-test('holds a note through a further hello and 9 s of silence', async () => {
+test('holds a note through a further hello and 9 s without a packet', async () => {
   const { host, sendMessages, advanceByMs } = await createJamWithMinimalClient();
 
   await sendMessages({ t: 'note', n: 64, vel: 96 }, { t: 'hello' });
@@ -39,7 +39,7 @@ test('holds a note through a further hello and 9 s of silence', async () => {
   expect(host.sound.getSoundingNotes()).toEqual([64]);
 });
 
-test('is dropped after 10 s of silence, with its notes', async () => {
+test('is dropped after 10 s without a packet, with its notes', async () => {
   const { host, client, sendMessages, advanceByMs } = await createJamWithMinimalClient();
   await sendMessages({ t: 'note', n: 64, vel: 96 });
 
@@ -82,8 +82,7 @@ test.each([{ t: 'cc', n: 120 }, { t: 'cc', n: 123 }, { t: 'bye' }])(
 );
 
 test('gets a kick with reason "full" as the ninth guest', async () => {
-  const { joinGuest, addRawClient, advanceByMs } = await createEmptyJam();
-  for (let index = 0; index < 8; index += 1) await joinGuest();
+  const { addRawClient, advanceByMs } = await createFullJam();
   const client = await addRawClient();
 
   client.sendMessage({ t: 'hello', from: 'g9' });
@@ -93,7 +92,7 @@ test('gets a kick with reason "full" as the ninth guest', async () => {
   expect(client.receivedMessages).toMatchObject([kick, kick, kick]);
 });
 
-test('plays on when its 32-bit sequence and timestamp wrap', async () => {
+test('keeps playing when its 32-bit sequence and timestamp wrap', async () => {
   const { host, sendMessages } = await createJamWithMinimalClient();
 
   await sendMessages(

@@ -1,12 +1,12 @@
 import { startMidiSender } from '../../src/network/rtp-midi/midi-sender';
 import { createSettingsStore } from '../../src/settings/settings-store';
 import { createScheduler } from '../../src/timing/scheduler';
+import { createNotePlayer } from '../connections/note-player';
 import { SILENT_OUTPUT } from '../fakes/event-log';
 import { createFakeClock } from '../fakes/fake-clock';
 import { flushPromises } from '../fakes/flush-promises';
 import { createMemoryNetwork, type MemoryDevice } from '../fakes/memory-network';
 import { createSeededRandom } from '../fakes/seeded-random';
-import { createPlayer } from './player';
 import { startSimulatedComputer, type SimulatedComputerOptions } from './simulated-computer';
 
 export const PHONE = { address: '10.0.0.2', port: 5004 };
@@ -55,8 +55,16 @@ export async function createSenderFixture(options: FixtureOptions = {}) {
   }
 
   return {
-    ...{ clock, network, phone, settings, sender, computer, computerDevice },
-    ...{ player: createPlayer(clock, scheduler), settlePorts, dropNextPhonePackets },
+    clock,
+    network,
+    phone,
+    settings,
+    sender,
+    computer,
+    computerDevice,
+    player: createNotePlayer(clock, scheduler),
+    settlePorts,
+    dropNextPhonePackets,
   };
 }
 

@@ -62,7 +62,7 @@ describe('as responder', () => {
     expect(sender.state.connection).toEqual(CONNECTED);
   });
 
-  test('gives up on a computer that never invites the data port', async () => {
+  test('times out if the computer never invites the data port', async () => {
     const { clock, network, sender, computer } = await createSenderFixture();
     network.setLinkModel(({ destination }) => (destination.port === 5005 ? [] : [1]));
 
@@ -143,7 +143,7 @@ describe('as initiator', () => {
     expect(listPackets(computer, 'IN')).toHaveLength(1);
   });
 
-  test('gives up after 12 unanswered invitations', async () => {
+  test('times out after 12 unanswered invitations', async () => {
     const { clock, sender, computer } = await createSenderFixture({ computer: { answer: 'none' } });
 
     sender.connectToComputer(sender.state.computers[0]);

@@ -6,8 +6,8 @@ import { startMidiSender } from '../../../src/network/rtp-midi/midi-sender';
 import { createSettingsStore } from '../../../src/settings/settings-store';
 import { createSystemClock } from '../../../src/timing/clock';
 import { createScheduler } from '../../../src/timing/scheduler';
+import { createNotePlayer } from '../../connections/note-player';
 import { SILENT_OUTPUT } from '../../fakes/event-log';
-import { createPlayer } from '../../rtp-midi/player';
 
 const clock = createSystemClock();
 const scheduler = createScheduler(clock, SILENT_OUTPUT);
@@ -15,7 +15,7 @@ const settings = createSettingsStore();
 settings.updateSettings({ deviceName: 'Zoë’s Fox 🎹' });
 const network = createNodeNetworkPlatform(clock);
 const sender = startMidiSender({ network, clock, random: Math.random, scheduler, settings });
-const player = createPlayer(clock, scheduler);
+const player = createNotePlayer(clock, scheduler);
 const releasesByNote = new Map();
 
 const requestHandlers = {
