@@ -82,12 +82,12 @@ test('a finger that a key change released stays silent while it moves', () => {
   expect(log.getPlayedNotes()).toEqual([60]);
 });
 
-test('a cell beyond the strip is silent', () => {
+test('pressing a cell beyond the strip sends no event', () => {
   const { pressCell, log } = createInstrumentFixture({ stripOctaveCount: 1 });
 
-  pressCell('a', 8);
+  pressCell('a', 8, 64);
 
-  expect(log.getPlayedNotes()).toEqual([]);
+  expect(log.events).toEqual([]);
 });
 
 test('a note reaches the output before the screen state changes', () => {

@@ -1,5 +1,6 @@
 import { proxy, ref } from 'valtio/vanilla';
 import { createEmitter, type Subscribe } from '../base/emitter';
+import { getElement } from '../base/get-element';
 import { LOCAL_CHANNEL, type NoteIdentity } from '../midi/events';
 import { hasSettingChanged } from '../settings/settings-store';
 import { getStripCells, type StripCell } from '../theory/strip-cells';
@@ -44,7 +45,7 @@ export function createStrip(context: InstrumentContext): Strip {
 
   function updateModulation(timeMs: number): void {
     let value = 0;
-    inputs.forEach((input) => (value = Math.max(value, input.modulation)));
+    for (const input of inputs.values()) value = Math.max(value, input.modulation);
     if (value === modulation) return;
     modulation = value;
     output.sendEvent({ type: 'modulation', timeMs, channel: LOCAL_CHANNEL, value });
@@ -56,9 +57,9 @@ export function createStrip(context: InstrumentContext): Strip {
     if (note) sendNoteOff(context, note, timeMs);
   }
 
-  function strikeCell(cellIndex: number, velocity: number, timeMs: number): void {
-    const cell = state.cells[cellIndex];
-    if (!cell) return;
+  /** Retriggers a cell that already sounds. */
+  function startNote(cellIndex: number, velocity: number, timeMs: number): void {
+    const cell = getElement(state.cells, cellIndex);
     endNote(cellIndex, timeMs);
     const note = createLocalNote(context, 'strip', cell.note, velocity);
     notesByCellIndex.set(cellIndex, note);
@@ -76,13 +77,14 @@ export function createStrip(context: InstrumentContext): Strip {
     );
   }
 
-  function positionInput(inputId: InputId, position: StripPosition, velocity: number): void {
+  function setInputPosition(inputId: InputId, position: StripPosition, velocity: number): void {
+    if (!state.cells[position.cellIndex]) return;
     const timeMs = clock.getTimeMs();
     const previousCellIndex = inputs.get(inputId)?.cellIndex;
     inputs.set(inputId, { ...position, velocity });
     updateModulation(timeMs);
     if (position.cellIndex !== previousCellIndex) {
-      strikeCell(position.cellIndex, velocity, timeMs);
+      startNote(position.cellIndex, velocity, timeMs);
       if (previousCellIndex !== undefined) endNoteUnlessHeld(previousCellIndex, timeMs);
       publishHeldCells();
     }
@@ -111,10 +113,10 @@ export function createStrip(context: InstrumentContext): Strip {
 
   return {
     state,
-    pressCell: positionInput,
+    pressCell: setInputPosition,
     moveInput(inputId, position) {
       const input = inputs.get(inputId);
-      if (input) positionInput(inputId, position, input.velocity);
+      if (input) setInputPosition(inputId, position, input.velocity);
     },
     releaseInput,
     releaseAll,
