@@ -86,16 +86,30 @@ test('the loop goes on when a jam restarts the count of bars', () => {
   expect(chordEvents.map(({ chord }) => chord?.degree)).toEqual([2, 5, 1]);
 });
 
-test('a key change ends the sounding chord, and the loop goes on in the new key', () => {
-  const { guide, settings, clock, log } = createGuideFixture();
-  guide.startLoop();
-  clock.advanceByMs(700);
+describe('a key change during the loop', () => {
+  function changeKeyDuringLoop() {
+    const fixture = createGuideFixture();
+    fixture.guide.startLoop();
+    fixture.clock.advanceByMs(700);
+    fixture.settings.updateSettings({ key: 2 });
+    return fixture;
+  }
 
-  settings.updateSettings({ key: 2 });
-  const notesAfterChange = log.getSoundingNotes();
-  clock.advanceByMs(400);
+  test('ends the sounding notes', () => {
+    expect(changeKeyDuringLoop().log.getSoundingNotes()).toEqual([]);
+  });
 
-  expect([notesAfterChange, log.getSoundingNotes()]).toEqual([[], [64, 67, 71]]);
+  test('clears the chord of the previous key', () => {
+    expect(changeKeyDuringLoop().soundingChord.state.chord).toBeNull();
+  });
+
+  test('transposes the next step', () => {
+    const { clock, log } = changeKeyDuringLoop();
+
+    clock.advanceByMs(400);
+
+    expect(log.getSoundingNotes()).toEqual([64, 67, 71]);
+  });
 });
 
 test('pressing a pad takes over from the loop', () => {

@@ -1,5 +1,5 @@
 import { proxy, ref } from 'valtio/vanilla';
-import { hasSettingChanged } from '../settings/settings-store';
+import { hasSettingChanged, type SettingsChange } from '../settings/settings-store';
 import type { Chord } from '../theory/chords';
 import { getProgressions, type Progression } from '../theory/progressions';
 import { chooseSmoothChord } from '../theory/smooth-voicing';
@@ -89,6 +89,20 @@ export function createProgressionGuide(
     if (wasLooping) startLoop();
   }
 
+  function applySettingsToLoop(change: SettingsChange): void {
+    if (!loop) return;
+    if (hasSettingChanged(change, ['key', 'octave'])) {
+      loop.releaseNotes();
+      soundingChord.publishChord(null, clock.getTimeMs());
+    } else if (hasSettingChanged(change, ['arpOn'])) {
+      loop.releaseNotes();
+    } else if (
+      hasSettingChanged(change, ['arpPattern', 'arpRate', 'instrumentPreset', 'smoothChordsOn'])
+    ) {
+      loop.replaceChords(buildLoopChords());
+    }
+  }
+
   chordPads.subscribeToPresses((degree) => {
     stopLoop();
     if (state.progression?.steps[state.nextStepIndex]?.degree === degree)
@@ -101,12 +115,8 @@ export function createProgressionGuide(
       chooseProgression(
         getProgressions(change.current.scale).find((candidate) => candidate.id === id) ?? null,
       );
-    } else if (hasSettingChanged(change, ['key', 'octave', 'arpOn'])) {
-      loop?.releaseNotes();
-    } else if (
-      hasSettingChanged(change, ['arpPattern', 'arpRate', 'instrumentPreset', 'smoothChordsOn'])
-    ) {
-      loop?.replaceChords(buildLoopChords());
+    } else {
+      applySettingsToLoop(change);
     }
   });
 
