@@ -1,5 +1,10 @@
 import { proxy, ref } from 'valtio/vanilla';
-import { buildChord, type Chord, type ChordSpecification } from '../theory/chords';
+import {
+  buildChord,
+  isSameSpecification,
+  type Chord,
+  type ChordSpecification,
+} from '../theory/chords';
 
 /** A jam host's chord takes precedence over a play-along's. */
 export type AccompanimentSource = 'jam' | 'playAlong';
@@ -23,9 +28,11 @@ export function createAccompaniment(): Accompaniment {
     setChord(source, chord) {
       chords[source] = chord;
       const specification = chords.jam ?? chords.playAlong;
-      if (JSON.stringify(specification) === JSON.stringify(state.chord?.specification ?? null))
-        return;
-      state.chord = specification && ref(buildChord(specification));
+      if (!specification) {
+        state.chord = null;
+      } else if (!state.chord || !isSameSpecification(specification, state.chord.specification)) {
+        state.chord = ref(buildChord(specification));
+      }
     },
   };
 }

@@ -127,6 +127,42 @@ describe('smooth chord changes', () => {
     expect(soundingChord.state.chord?.slashSymbol).toBe('G/B');
   });
 
+  test('a held chord keeps its register when its quality changes', () => {
+    const { pressPad, padChords, log } = createInstrumentFixture({ smoothChordsOn: true });
+    pressPad('a', 1);
+    pressPad('a', 5);
+
+    padChords.chooseQuality(5, 'dominant7');
+
+    expect(log.getSoundingNotes()).toEqual([59, 62, 65, 67]);
+  });
+
+  test('a quality chosen between two chords does not restart the smoothing', () => {
+    const { pressPad, releaseInput, padChords, log } = createInstrumentFixture({
+      smoothChordsOn: true,
+    });
+    pressPad('a', 1);
+    releaseInput('a');
+    padChords.chooseQuality(5, 'dominant7');
+
+    pressPad('a', 5);
+
+    expect(log.getSoundingNotes()).toEqual([59, 62, 65, 67]);
+  });
+
+  test('an octave chosen between two chords restarts the smoothing', () => {
+    const { pressPad, releaseInput, settings, log } = createInstrumentFixture({
+      smoothChordsOn: true,
+    });
+    pressPad('a', 1);
+    releaseInput('a');
+    settings.updateSettings({ octave: 5 });
+
+    pressPad('a', 5);
+
+    expect(log.getSoundingNotes()).toEqual([79, 83, 86]);
+  });
+
   test('the inversion setting still re-voices a held chord', () => {
     const { pressPad, settings, log } = createInstrumentFixture({ smoothChordsOn: true });
     pressPad('a', 1);

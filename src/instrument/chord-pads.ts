@@ -1,7 +1,7 @@
 import { proxy } from 'valtio/vanilla';
 import { createEmitter, type Subscribe } from '../base/emitter';
 import type { SettingsStore } from '../settings/settings-store';
-import type { Chord } from '../theory/chords';
+import { isSameSpecification, type Chord, type ChordSpecification } from '../theory/chords';
 import type { Degree } from '../theory/scales';
 import { chooseSmoothChord } from '../theory/smooth-voicing';
 import type { ChordPlayer } from './chord-player';
@@ -46,17 +46,18 @@ export function createChordPads(
   const pressEvents = createEmitter<Degree>();
   /** Oldest first. */
   let presses: PadPress[] = [];
-  /** The sounding pad's chord before smoothing. */
-  let soundingPadChord: Chord | null = null;
+  /** The last chord played, before smoothing. */
+  let lastPadSpecification: ChordSpecification | null = null;
   /** The last chord played, after smoothing; the next smooth chord moves from it. */
-  let previousChord: Chord | null = null;
+  let lastChord: Chord | null = null;
 
   function selectChord(degree: Degree): Chord {
-    soundingPadChord = padChords.getChord(degree);
-    previousChord = settings.getSettings().smoothChordsOn
-      ? chooseSmoothChord(soundingPadChord.specification, previousChord)
-      : soundingPadChord;
-    return previousChord;
+    const padChord = padChords.getChord(degree);
+    lastPadSpecification = padChord.specification;
+    lastChord = settings.getSettings().smoothChordsOn
+      ? chooseSmoothChord(padChord.specification, lastChord)
+      : padChord;
+    return lastChord;
   }
 
   function addPress(press: PadPress): void {
@@ -68,7 +69,6 @@ export function createChordPads(
 
   function releaseAll(): void {
     presses = [];
-    soundingPadChord = null;
     chordPlayer.stopChord();
     state.latchedDegree = null;
   }
@@ -78,20 +78,25 @@ export function createChordPads(
   }
 
   padChords.subscribe(() => {
-    const before = soundingPadChord?.specification;
-    if (!before) {
-      previousChord = null;
-      return;
-    }
-    const after = padChords.getChord(before.degree).specification;
-    if (JSON.stringify(after) === JSON.stringify(before)) return;
+    const previous = lastPadSpecification;
+    if (!previous) return;
+    const current = padChords.getChord(previous.degree).specification;
+    if (isSameSpecification(current, previous)) return;
 
-    // Smoothing starts again from the user's new inversion, voicing or register.
-    previousChord = null;
+    // Any change but the quality sets a new register, from which smoothing restarts.
+    const hasOnlyQualityChanged = isSameSpecification(current, {
+      ...previous,
+      quality: current.quality,
+    });
+    if (!hasOnlyQualityChanged) lastChord = null;
+
     const isTransposed =
-      after.key !== before.key || after.scale !== before.scale || after.octave !== before.octave;
+      current.key !== previous.key ||
+      current.scale !== previous.scale ||
+      current.octave !== previous.octave;
+    const isSounding = presses.length > 0 || state.latchedDegree !== null;
     if (isTransposed) releaseAll();
-    else chordPlayer.revoiceChord(selectChord(before.degree));
+    else if (isSounding) chordPlayer.revoiceChord(selectChord(current.degree));
   });
 
   return {

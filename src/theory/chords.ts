@@ -86,6 +86,21 @@ export function buildChord(specification: ChordSpecification): Chord {
   };
 }
 
+export function isSameSpecification(
+  first: ChordSpecification,
+  second: ChordSpecification,
+): boolean {
+  return (
+    first.key === second.key &&
+    first.scale === second.scale &&
+    first.degree === second.degree &&
+    first.quality === second.quality &&
+    first.octave === second.octave &&
+    first.inversion === second.inversion &&
+    first.voicing === second.voicing
+  );
+}
+
 export function formatNumeral({ numeral }: Pick<Chord, 'numeral'>): string {
   return numeral.base + numeral.suffix;
 }
