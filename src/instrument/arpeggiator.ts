@@ -58,8 +58,9 @@ export function createArpeggiator(context: InstrumentContext): Arpeggiator {
 
   beatGrid.subscribe(scheduleLaterSteps);
   settings.subscribe((change) => {
-    if (hasSettingChanged(change, ['arpPattern', 'arpRate', 'instrumentPreset']))
+    if (hasSettingChanged(change, ['arpPattern', 'arpRate', 'instrumentPreset'])) {
       scheduleLaterSteps();
+    }
   });
 
   return {
@@ -88,6 +89,7 @@ export function createArpeggiator(context: InstrumentContext): Arpeggiator {
     },
     stopChord() {
       cancelSteps();
+      // Cleared first, because releasing the grid calls `scheduleLaterSteps`.
       const stoppedArpeggio = arpeggio;
       arpeggio = null;
       stoppedArpeggio?.releaseGrid();

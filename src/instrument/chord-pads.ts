@@ -11,7 +11,7 @@ import type { PadChords } from './pad-chords';
 export interface ChordPadsState {
   /** The Hold button. */
   isLatchEnabled: boolean;
-  /** The pad whose chord goes on sounding with nothing holding it. */
+  /** The pad whose chord sounds with no input holding it. */
   latchedDegree: Degree | null;
 }
 

@@ -1,4 +1,4 @@
-import type { NoteIdentity } from '../midi/events';
+import { DEFAULT_VELOCITY, type NoteIdentity } from '../midi/events';
 import { hasSettingChanged } from '../settings/settings-store';
 import type { Chord } from '../theory/chords';
 import { createArpeggiator } from './arpeggiator';
@@ -20,7 +20,8 @@ export function createChordPlayer(
 ): ChordPlayer {
   const { clock, settings } = context;
   const arpeggiator = createArpeggiator(context);
-  let current: { chord: Chord; velocity: number } | null = null;
+  let activeChord: Chord | null = null;
+  let activeVelocity = DEFAULT_VELOCITY;
   let blockNotes: NoteIdentity[] = [];
 
   function endBlockNotes(timeMs: number): void {
@@ -29,7 +30,8 @@ export function createChordPlayer(
   }
 
   function playChord(chord: Chord, velocity: number): void {
-    current = { chord, velocity };
+    activeChord = chord;
+    activeVelocity = velocity;
     const timeMs = clock.getTimeMs();
     endBlockNotes(timeMs);
     if (settings.getSettings().arpOn) {
@@ -44,24 +46,24 @@ export function createChordPlayer(
   }
 
   settings.subscribe((change) => {
-    if (current && hasSettingChanged(change, ['arpOn'])) playChord(current.chord, current.velocity);
+    if (activeChord && hasSettingChanged(change, ['arpOn'])) playChord(activeChord, activeVelocity);
   });
 
   return {
     playChord,
     revoiceChord(chord) {
-      if (!current) return;
+      if (!activeChord) return;
       if (!settings.getSettings().arpOn) {
-        playChord(chord, current.velocity);
+        playChord(chord, activeVelocity);
         return;
       }
-      current.chord = chord;
+      activeChord = chord;
       arpeggiator.replaceChord(chord);
       soundingChord.publishChord(chord, clock.getTimeMs());
     },
     stopChord() {
-      if (!current) return;
-      current = null;
+      if (!activeChord) return;
+      activeChord = null;
       arpeggiator.stopChord();
       const timeMs = clock.getTimeMs();
       endBlockNotes(timeMs);

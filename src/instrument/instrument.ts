@@ -14,11 +14,11 @@ export interface Instrument {
   chordPads: ChordPads;
   soundingChord: SoundingChord;
   guide: ProgressionGuide;
-  /** The input lifted. With Hold on, its chord goes on sounding. */
+  /** With the chord latch enabled, the input's chord continues to sound. */
   releaseInput: (inputId: InputId) => void;
-  /** The system took the input away. Nothing is latched, and a latched chord ends. */
+  /** The system cancelled the input. Nothing is latched, and a latched chord ends. */
   cancelInput: (inputId: InputId) => void;
-  /** Ends every held and latched note. A progression loop goes on. */
+  /** Ends every held and latched note. A progression loop continues. */
   releaseHeldNotes: () => void;
   /** Ends every note and stops the progression loop. */
   releaseAll: () => void;

@@ -56,6 +56,7 @@ export function createMetronome({
       return;
     }
     stepRunner.stopSequence();
+    // Cleared first, because releasing the grid calls `scheduleClicks`.
     const releaseHeldGrid = releaseGrid;
     releaseGrid = null;
     releaseHeldGrid?.();
@@ -67,9 +68,9 @@ export function createMetronome({
   });
 
   return {
-    setSuspended(value) {
-      if (value === isSuspended) return;
-      isSuspended = value;
+    setSuspended(shouldSuspend) {
+      if (shouldSuspend === isSuspended) return;
+      isSuspended = shouldSuspend;
       applySettings();
     },
   };

@@ -49,8 +49,9 @@ export function createPadChords(
 
   chordQualities.subscribe(rebuildChords);
   settings.subscribe((change) => {
-    if (hasSettingChanged(change, ['key', 'scale', 'octave', 'inversion', 'voicing']))
+    if (hasSettingChanged(change, ['key', 'scale', 'octave', 'inversion', 'voicing'])) {
       rebuildChords();
+    }
   });
 
   return {

@@ -105,8 +105,9 @@ export function createProgressionGuide(
 
   chordPads.subscribeToPresses((degree) => {
     stopLoop();
-    if (state.progression?.steps[state.nextStepIndex]?.degree === degree)
+    if (state.progression?.steps[state.nextStepIndex]?.degree === degree) {
       completeStep(state.nextStepIndex);
+    }
   });
   padChords.subscribe(() => loop?.replaceChords(buildLoopChords()));
   settings.subscribe((change) => {

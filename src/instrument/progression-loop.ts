@@ -10,7 +10,7 @@ import { GATE_RATIO, scheduleArpeggioStep, type ArpeggioStep } from './arpeggio-
 import type { InstrumentContext } from './instrument-context';
 import { createLocalNote } from './local-notes';
 
-/** Block chords are struck on beats 1 and 3. */
+/** Block chords start on beats 1 and 3. */
 const BLOCK_STEPS_PER_BEAT = 0.5;
 /** The loop accompanies a solo, so it plays below the strip's level. */
 const LOOP_VELOCITY = Math.round(DEFAULT_VELOCITY * 0.8);
@@ -18,7 +18,7 @@ const LOOP_VELOCITY = Math.round(DEFAULT_VELOCITY * 0.8);
 export interface ProgressionLoop {
   /** Gives the steps that have not started new chords, and applies the current settings to them. */
   replaceChords: (chords: readonly Chord[]) => void;
-  /** Ends the notes that sound. The loop goes on from its next step. */
+  /** Ends the notes that sound. The loop continues from its next step. */
   releaseNotes: () => void;
   stopLoop: () => void;
 }

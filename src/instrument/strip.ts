@@ -24,7 +24,7 @@ export interface Strip {
   state: Readonly<StripState>;
   /** A `cellIndex` beyond the strip is ignored. */
   pressCell: (inputId: InputId, position: StripPosition, velocity: number) => void;
-  /** Ignored for an input that holds no cell. */
+  /** Ignored for an input that holds no cell, and for a `cellIndex` beyond the strip. */
   moveInput: (inputId: InputId, position: StripPosition) => void;
   releaseInput: (inputId: InputId) => void;
   releaseAll: () => void;

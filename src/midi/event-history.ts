@@ -16,7 +16,8 @@ export function createEventHistory(subscribeToEvents: Subscribe<PerformanceEvent
   let snapshot: PerformanceEvent[] | null = null;
 
   subscribeToEvents((event) => {
-    if (events.push(event) > MAX_EVENT_COUNT) events.shift();
+    events.push(event);
+    if (events.length > MAX_EVENT_COUNT) events.shift();
     snapshot = null;
     changes.emit();
   });

@@ -9,7 +9,7 @@ export interface UnisonMerger {
 }
 
 /**
- * Makes one channel's messages alternate on and off per pitch: a second owner re-strikes the
+ * Makes one channel's messages alternate on and off per pitch: a second owner retriggers the
  * pitch, and it ends when the last owner releases it.
  */
 export function createUnisonMerger(): UnisonMerger {

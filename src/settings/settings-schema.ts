@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { createIntegerSchema } from '../base/integer-schema';
 import { ARPEGGIO_PATTERNS, ARPEGGIO_RATES } from '../theory/arpeggio-patterns';
 import { NOTE_LABEL_STYLES } from '../theory/note-labels';
-import { SCALE_IDS } from '../theory/scales';
+import { tonalitySchema } from '../theory/tonality-schema';
 import { MAX_INVERSION, VOICINGS } from '../theory/voicing';
 
 export const MIN_TEMPO_BPM = 40;
@@ -25,8 +25,8 @@ const booleanSchema = v.union([
 /** Each key is a column of the `settings` table. A missing or invalid value becomes its default. */
 const settingsSchema = v.object({
   octave: v.fallback(createIntegerSchema(MIN_OCTAVE, MAX_OCTAVE), 4),
-  key: v.fallback(createIntegerSchema(0, 11), 0),
-  scale: v.fallback(v.picklist(SCALE_IDS), 'major'),
+  key: v.fallback(tonalitySchema.entries.key, 0),
+  scale: v.fallback(tonalitySchema.entries.scale, 'major'),
   instrumentPreset: v.fallback(createIntegerSchema(0, 127), 0),
   tempo: v.fallback(createIntegerSchema(MIN_TEMPO_BPM, MAX_TEMPO_BPM), 120),
   metronomeOn: v.fallback(booleanSchema, false),

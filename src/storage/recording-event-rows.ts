@@ -1,9 +1,8 @@
 import * as v from 'valibot';
-import { createIntegerSchema } from '../base/integer-schema';
 import { MODULATION_CONTROLLER, type Part } from '../midi/events';
 import type { RecordedEvent } from '../recording/recording';
 import { chordSpecificationSchema } from '../theory/chord-schema';
-import { SCALE_IDS } from '../theory/scales';
+import { tonalitySchema } from '../theory/tonality-schema';
 
 /** The columns of `recordedEvents` that vary by event. */
 export type EventColumns = [
@@ -15,7 +14,6 @@ export type EventColumns = [
   detail: string | null,
 ];
 
-const tonalitySchema = v.object({ key: createIntegerSchema(0, 11), scale: v.picklist(SCALE_IDS) });
 const chordSchema = v.nullable(chordSpecificationSchema);
 
 export function encodeEvent(event: RecordedEvent): EventColumns {

@@ -110,7 +110,7 @@ async function insertEvents(
   );
 }
 
-/** One JSON text crosses to JavaScript several times faster than as many row objects. */
+/** Selects the batch as one JSON string, which reaches JavaScript faster than row objects do. */
 async function selectEvents(
   database: Database,
   recordingId: string,

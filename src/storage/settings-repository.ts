@@ -26,7 +26,7 @@ export async function writeSettings(database: Database, changes: Partial<Setting
   );
 }
 
-/** An invalid row is left out, so its pad has the default quality. */
+/** An invalid row is omitted, so its pad has the default quality. */
 export async function readChordPadStates(database: Database): Promise<ChordPadState[]> {
   const rows = await database.executeQuery('SELECT scale, degree, quality FROM chordPadStates');
   return rows.filter((row) => v.is(chordPadStateSchema, row));

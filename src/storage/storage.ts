@@ -12,7 +12,7 @@ export interface Storage {
 export function createStorage(openDatabase: () => Promise<Database>): Storage {
   let database: Database | null = null;
   let isMigrated = false;
-  let previousTask: Promise<unknown> = Promise.resolve();
+  let previousTask: Promise<void> = Promise.resolve();
 
   async function getMigratedDatabase(): Promise<Database> {
     database ??= await openDatabase();
@@ -29,6 +29,7 @@ export function createStorage(openDatabase: () => Promise<Database>): Storage {
       const result = previousTask.then(async () =>
         runAtomically(await getMigratedDatabase(), task),
       );
+      // The caller handles a rejection. The queue retains neither it nor the result.
       previousTask = Promise.allSettled([result]).then(() => undefined);
       return result;
     },

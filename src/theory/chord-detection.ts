@@ -20,7 +20,7 @@ function defineChordType(symbolSuffix: string, description: string, intervals: s
 }
 
 /**
- * Commonest first: where no root is in the bass, the first match names the chord. tonal's own
+ * Most common first: where no root is in the bass, the first match names the chord. tonal's own
  * detection also offers names such as "Em#5" for C/E, which would mislead a beginner.
  */
 const CHORD_TYPES: readonly ChordType[] = [
@@ -51,8 +51,12 @@ export function detectChord(notes: readonly SpelledNote[]): DetectedChord | unde
     (type) => {
       const steps = type.intervals.map((interval) => Interval.get(interval).chroma);
       return notes
-        .filter((root) => notes.every((note) => steps.includes(getStep(root, note))))
-        .map((root) => ({ type, root, bassIndex: steps.indexOf(getStep(root, bass)) }));
+        .filter((root) => notes.every((note) => steps.includes(getSemitonesAboveRoot(root, note))))
+        .map((root) => ({
+          type,
+          root,
+          bassIndex: steps.indexOf(getSemitonesAboveRoot(root, bass)),
+        }));
     },
   );
   const match = matches.find(({ root }) => root === bass) ?? matches[0];
@@ -71,6 +75,6 @@ export function detectChord(notes: readonly SpelledNote[]): DetectedChord | unde
 }
 
 /** Returns the semitones, 0..11, from `root` up to the pitch class of `tone`. */
-function getStep(root: SpelledNote, tone: SpelledNote): number {
+function getSemitonesAboveRoot(root: SpelledNote, tone: SpelledNote): number {
   return (((tone.note - root.note) % 12) + 12) % 12;
 }

@@ -2,13 +2,13 @@ import * as v from 'valibot';
 import { createIntegerSchema } from '../base/integer-schema';
 import { CHORD_QUALITY_IDS } from './chord-qualities';
 import { MAX_CHORD_OCTAVE, type ChordSpecification } from './chords';
-import { DEGREES, SCALE_IDS } from './scales';
+import { DEGREES } from './scales';
+import { tonalitySchema } from './tonality-schema';
 import { MAX_INVERSION, VOICINGS } from './voicing';
 
 /** Validates a chord that comes from storage or from the network. */
 export const chordSpecificationSchema: v.GenericSchema<ChordSpecification> = v.object({
-  key: createIntegerSchema(0, 11),
-  scale: v.picklist(SCALE_IDS),
+  ...tonalitySchema.entries,
   degree: v.picklist(DEGREES),
   quality: v.picklist(CHORD_QUALITY_IDS),
   octave: createIntegerSchema(0, MAX_CHORD_OCTAVE),

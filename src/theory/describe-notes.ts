@@ -63,7 +63,7 @@ function getIntervalName(lower: StripCell, upper: StripCell): string {
   const { num: size, q: quality } = Interval.get(
     Interval.distance(formatScientificPitch(lower), formatScientificPitch(upper)),
   );
-  // The blue note and the fifth share a letter; "augmented unison" would help nobody.
+  // The blue note and the fifth share a letter; tonal calls that an augmented unison.
   if (size === 1) return 'Semitone';
   const sizeName = { 2: '2nd', 3: '3rd', 8: 'octave' }[size] ?? `${size}th`;
   return `${INTERVAL_QUALITY_NAMES[quality]} ${sizeName}`;

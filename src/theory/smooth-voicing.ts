@@ -29,7 +29,7 @@ export function chooseSmoothChord(target: ChordSpecification, previous: Chord | 
   const rootStep = getElement(tones, 0).note - getTonicNote(target.key, target.octave);
   const tonicMeanPitch = getMeanPitch(targetNotes) - rootStep;
 
-  let nearest = target;
+  let nearestSpecification = target;
   let nearestMovement = measureMovement(previousNotes, targetNotes);
   for (let inversion = 0; inversion < tones.length; inversion++) {
     const invertedNotes = arrangeNotes(inversion);
@@ -43,12 +43,12 @@ export function chooseSmoothChord(target: ChordSpecification, previous: Chord | 
 
       const movement = measureMovement(previousNotes, notes);
       if (movement < nearestMovement) {
-        nearest = { ...target, octave, inversion };
+        nearestSpecification = { ...target, octave, inversion };
         nearestMovement = movement;
       }
     }
   }
-  return buildChord(nearest);
+  return buildChord(nearestSpecification);
 }
 
 function getMeanPitch(notes: readonly number[]): number {

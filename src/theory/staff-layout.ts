@@ -58,7 +58,7 @@ export function layOutStaff<Tone extends SpelledNote>(
       sign: chooseSign(tone, tones, sharpCount),
     }));
 
-  // Notes stay at the centre of the free part of the staff unless accidentals push them off it.
+  // Notes are centred in the space after the key signature, as far as their accidentals allow.
   const extent = layOutNotes(notes, 0);
   const centeredX = (signatureRight + minWidth - NOTEHEAD_WIDTH) / 2;
   const minX = signatureRight + NOTE_GAP - extent.left;

@@ -63,7 +63,7 @@ export function changeTempo(
 
 export function createBeatGrid(clock: Clock, initialTempoBpm: number): BeatGrid {
   const changes = createEmitter();
-  const leases = new Map<symbol, GridUnit>();
+  const unitsByHolder = new Map<symbol, GridUnit>();
   let timeline: BeatTimeline = { originMs: clock.getTimeMs(), tempoBpm: initialTempoBpm };
 
   function setTimeline(nextTimeline: BeatTimeline): void {
@@ -72,12 +72,14 @@ export function createBeatGrid(clock: Clock, initialTempoBpm: number): BeatGrid 
   }
 
   function hasBars(): boolean {
-    return [...leases.values()].includes('bar');
+    return [...unitsByHolder.values()].includes('bar');
   }
 
-  function releaseLease(lease: symbol): void {
+  function removeHolder(holder: symbol): void {
     const hadBars = hasBars();
-    if (leases.delete(lease) && (leases.size === 0 || hasBars() !== hadBars)) changes.emit();
+    if (unitsByHolder.delete(holder) && (unitsByHolder.size === 0 || hasBars() !== hadBars)) {
+      changes.emit();
+    }
   }
 
   return {
@@ -88,17 +90,17 @@ export function createBeatGrid(clock: Clock, initialTempoBpm: number): BeatGrid 
       setTimeline(changeTempo(timeline, tempoBpm, clock.getTimeMs()));
     },
     acquireGrid(startDelayMs, unit = 'bar') {
-      const lease = Symbol();
+      const holder = Symbol();
       const hadBars = hasBars();
-      leases.set(lease, unit);
-      if (leases.size === 1) {
+      unitsByHolder.set(holder, unit);
+      if (unitsByHolder.size === 1) {
         setTimeline({ originMs: clock.getTimeMs() + startDelayMs, tempoBpm: timeline.tempoBpm });
       } else if (hasBars() !== hadBars) {
         changes.emit();
       }
-      return () => releaseLease(lease);
+      return () => removeHolder(holder);
     },
-    isActive: () => leases.size > 0,
+    isActive: () => unitsByHolder.size > 0,
     hasBars,
     subscribe: changes.subscribe,
   };

@@ -26,7 +26,7 @@ export interface StepSequence<Value> {
 /** Keeps the steps of a repeating pattern scheduled one look-ahead in advance. */
 export interface StepRunner<Value> {
   /**
-   * Cancels the steps that have not started and goes on with `sequence`, from its first grid line
+   * Cancels the steps that have not started and continues with `sequence`, from its first grid line
    * that is at least half a step after the previous step.
    */
   runSequence: (sequence: StepSequence<Value>) => void;
