@@ -14,7 +14,7 @@ test.each([
   [' \u3000 ', /only spaces/],
   ['x'.repeat(1_000_000), /60 characters or fewer/],
   ['a\u0000b', /hidden codes/],
-])('refuses name %# with its cause', (input, expectedMessage) => {
+])('rejects invalid name %# with the reason', (input, expectedMessage) => {
   expect(parseDisplayName(input, 60)).toEqual({
     isValid: false,
     message: expect.stringMatching(expectedMessage),

@@ -5,6 +5,6 @@ test.each([
   ['abcd', 3, 'abc'],
   ['a🎹b', 4, 'a'],
   ['ae\u0301', 3, 'a'],
-])('cuts %p to %i bytes between graphemes', (text, maxByteCount, expectedText) => {
+])('truncates %p to %i bytes at a grapheme boundary', (text, maxByteCount, expectedText) => {
   expect(truncateText(text, maxByteCount, countUtf8Bytes)).toBe(expectedText);
 });

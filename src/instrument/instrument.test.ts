@@ -20,13 +20,13 @@ const actions = fc.array(INSTRUMENT_ACTIONS, { maxLength: 80, size: 'max' });
 test.each([
   ['the player stops', stopPlaying],
   ['everything is released', (fixture: Fixture) => fixture.releaseAll()],
-])('after any actions, every note-on has had one note-off once %s', (_, stop) => {
+])('after any actions, every note-on has had one note-off once %s', (_, stopInstrument) => {
   fc.assert(
     fc.property(actions, (sequence) => {
       const fixture = createInstrumentFixture();
-      sequence.forEach((action) => action.perform(fixture));
+      sequence.forEach((action) => action.performAction(fixture));
 
-      stop(fixture);
+      stopInstrument(fixture);
       const endedNoteIds = fixture.log.getNoteOffs().map((event) => event.noteId);
       fixture.clock.advanceByMs(5000);
 
@@ -45,7 +45,7 @@ test('after any actions, stopping leaves nothing lit, modulated or running', () 
   fc.assert(
     fc.property(actions, (sequence) => {
       const fixture = createInstrumentFixture();
-      sequence.forEach((action) => action.perform(fixture));
+      sequence.forEach((action) => action.performAction(fixture));
 
       stopPlaying(fixture);
       fixture.clock.advanceByMs(5000);
@@ -68,20 +68,20 @@ test('after any actions, stopping leaves nothing lit, modulated or running', () 
   );
 });
 
-test('after any actions, every strip note was in the scale of its time', () => {
+test('after any actions, every strip note was in the scale that was current at its note-on', () => {
   fc.assert(
     fc.property(actions, (sequence) => {
       const fixture = createInstrumentFixture();
-      const wrongNotes: number[] = [];
+      const outOfScaleNotes: number[] = [];
       fixture.log.output.subscribe((event) => {
         if (event.type !== 'noteOn' || event.part !== 'strip') return;
         const { key, scale } = fixture.settings.getSettings();
-        if (!SCALE_STEPS[scale].includes((event.note - key) % 12)) wrongNotes.push(event.note);
+        if (!SCALE_STEPS[scale].includes((event.note - key) % 12)) outOfScaleNotes.push(event.note);
       });
 
-      sequence.forEach((action) => action.perform(fixture));
+      sequence.forEach((action) => action.performAction(fixture));
 
-      expect(wrongNotes).toEqual([]);
+      expect(outOfScaleNotes).toEqual([]);
     }),
     PROPERTY_OPTIONS,
   );

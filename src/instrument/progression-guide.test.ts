@@ -72,7 +72,7 @@ test('the loop starts on a bar line of a running metronome', () => {
   expect(getOnsetTimesMs()).toEqual([2000, 2000, 2000]);
 });
 
-test('the loop goes on when a jam restarts the count of bars', () => {
+test('the loop continues when a jam restarts the count of bars', () => {
   const { guide, beatGrid, clock, log } = createGuideFixture();
   beatGrid.acquireGrid(0);
   clock.advanceByMs(60_000);
@@ -112,7 +112,7 @@ describe('a key change during the loop', () => {
   });
 });
 
-test('pressing a pad takes over from the loop', () => {
+test('pressing a pad replaces the loop with that pad’s chord', () => {
   const { guide, pressPad, clock, log } = createGuideFixture();
   guide.startLoop();
   clock.advanceByMs(700);
@@ -125,8 +125,7 @@ test('pressing a pad takes over from the loop', () => {
 
 test('a scale without the progression turns the guide off', () => {
   const { guide, settings } = createInstrumentFixture({ scale: 'blues' });
-  const majorIds = getProgressions('major').map(({ id }) => id);
-  guide.chooseProgression(getProgressions('blues').filter(({ id }) => !majorIds.includes(id))[0]);
+  guide.chooseProgression(getProgressions('blues').find(({ id }) => id === 'quick-change'));
 
   settings.updateSettings({ scale: 'major' });
 

@@ -10,7 +10,7 @@ test('a slide plays each cell and leaves only the last one sounding', () => {
   expect([log.getPlayedNotes(), log.getSoundingNotes()]).toEqual([[60, 62, 64], [64]]);
 });
 
-test('moving within a cell does not strike it again', () => {
+test('moving within a cell does not retrigger it', () => {
   const { pressCell, moveToCell, log } = createInstrumentFixture();
 
   pressCell('a', 0);
@@ -19,7 +19,7 @@ test('moving within a cell does not strike it again', () => {
   expect(log.getPlayedNotes()).toEqual([60]);
 });
 
-test('a second finger on a cell strikes it again', () => {
+test('a second finger on a cell retriggers it', () => {
   const { pressCell, log } = createInstrumentFixture();
 
   pressCell('a', 0);
@@ -48,16 +48,33 @@ test('modulation is sent before the note-on', () => {
   expect(log.events.map((event) => event.type)).toEqual(['modulation', 'noteOn']);
 });
 
-test('modulation follows the highest finger, only on change, and ends at 0', () => {
+test('modulation follows the highest finger', () => {
   const { pressCell, moveToCell, releaseInput, log } = createInstrumentFixture();
 
   pressCell('a', 0, 30);
   pressCell('b', 1, 100);
   moveToCell('a', 0, 50);
   releaseInput('b');
+
+  expect(log.getModulationValues()).toEqual([30, 100, 50]);
+});
+
+test('an unchanged modulation is not sent again', () => {
+  const { pressCell, moveToCell, log } = createInstrumentFixture();
+  pressCell('a', 0, 30);
+
+  moveToCell('a', 1, 30);
+
+  expect(log.getModulationValues()).toEqual([30]);
+});
+
+test('modulation returns to 0 when the last finger lifts', () => {
+  const { pressCell, releaseInput, log } = createInstrumentFixture();
+  pressCell('a', 0, 30);
+
   releaseInput('a');
 
-  expect(log.getModulationValues()).toEqual([30, 100, 50, 0]);
+  expect(log.getModulationValues()).toEqual([30, 0]);
 });
 
 test.each([{ key: 2 }, { scale: 'blues' }, { octave: 5 }, { stripOctaveCount: 1 }] as const)(

@@ -1,6 +1,6 @@
 import { createUnisonMerger } from './unison-merger';
 
-test('a second owner strikes a pitch again, and it ends with the last owner', () => {
+test('a pitch with two owners alternates on and off, and ends with the last owner', () => {
   const merger = createUnisonMerger();
 
   const messages = (['noteOn', 'noteOn', 'noteOff', 'noteOff'] as const).map((type) =>

@@ -1,12 +1,12 @@
 import { createSettingsStore } from './settings-store';
 
-const JAM = { key: 3, scale: 'blues', tempo: 90 } as const;
+const JAM_OVERRIDE = { key: 3, scale: 'blues', tempo: 90 } as const;
 
 test('the user’s own settings return when an override ends', () => {
   const settings = createSettingsStore();
   settings.updateSettings({ key: 7 });
 
-  settings.setOverride('jam', JAM);
+  settings.setOverride('jam', JAM_OVERRIDE);
   const overriddenKey = settings.getSettings().key;
   settings.setOverride('jam', null);
 
@@ -16,13 +16,13 @@ test('the user’s own settings return when an override ends', () => {
 test('a jam’s override takes precedence over a play-along’s', () => {
   const settings = createSettingsStore();
 
-  settings.setOverride('jam', JAM);
+  settings.setOverride('jam', JAM_OVERRIDE);
   settings.setOverride('playAlong', { key: 5, scale: 'dorian', tempo: 60 });
 
-  expect(settings.state).toMatchObject({ ...JAM, overrideSource: 'jam' });
+  expect(settings.state).toMatchObject({ ...JAM_OVERRIDE, overrideSource: 'jam' });
 });
 
-test('an update that changes no value notifies nobody', () => {
+test('an update that changes no value notifies no listener', () => {
   const settings = createSettingsStore();
   const listener = jest.fn();
   settings.subscribe(listener);

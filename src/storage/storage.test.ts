@@ -39,7 +39,7 @@ test('a database that failed to open is opened by the next task', async () => {
   await expect(storage.runTransaction(readTempo)).resolves.toBeNull();
 });
 
-test('a database of a newer format is refused and left unchanged', async () => {
+test('a database of a newer format is rejected and left unchanged', async () => {
   const database = await openMemoryDatabase();
   await database.executeScript('PRAGMA user_version = 999');
   const fileBefore = database.exportFile();

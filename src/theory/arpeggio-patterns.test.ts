@@ -22,7 +22,7 @@ test.each([
   expect(playPattern(pattern, quality, expected.length)).toEqual(expected);
 });
 
-test('random never repeats a note at once', () => {
+test('random never plays a note twice in a row', () => {
   const notes = playPattern('random', 'major', 500);
 
   expect(notes.filter((note, index) => note === notes[index - 1])).toEqual([]);

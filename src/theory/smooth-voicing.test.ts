@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
+import * as v from 'valibot';
 import { createChord, createSpecification, KEYS } from '../../test/fakes/chord-fixtures';
 import { CHORD_QUALITY_IDS } from './chord-qualities';
+import { chordSpecificationSchema } from './chord-schema';
 import { DEGREES, SCALE_IDS } from './scales';
 import { chooseSmoothChord } from './smooth-voicing';
 import { VOICINGS } from './voicing';
@@ -17,7 +19,7 @@ const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 const getMeanPitch = (chord) => sumValues(getNotes(chord)) / chord.tones.length;
 const repeatSteps = (steps, cycleCount) => Array(cycleCount).fill(steps).flat();
 
-function playSmoothly(steps, settings = {}) {
+function chooseSmoothChords(steps, settings = {}) {
   let previous = null;
   return steps.map((step) => {
     previous = chooseSmoothChord(createSpecification({ ...settings, ...step }), previous);
@@ -43,7 +45,9 @@ test('plays the first chord as the player set it', () => {
 });
 
 test('voices I–V–vi–IV in C with the nearest inversions, named by their bass', () => {
-  expect(playSmoothly(POP_STEPS).map((chord) => [chord.slashSymbol, getNotes(chord)])).toEqual([
+  expect(
+    chooseSmoothChords(POP_STEPS).map((chord) => [chord.slashSymbol, getNotes(chord)]),
+  ).toEqual([
     ['C', [60, 64, 67]],
     ['G/B', [59, 62, 67]],
     ['Am/C', [60, 64, 69]],
@@ -54,7 +58,7 @@ test('voices I–V–vi–IV in C with the nearest inversions, named by their ba
 test('moves between a triad and a seventh by step', () => {
   const steps = [{ degree: 1 }, { degree: 5, quality: 'dominant7' }, { degree: 1 }];
 
-  expect(playSmoothly(steps).map(getNotes)).toEqual([
+  expect(chooseSmoothChords(steps).map(getNotes)).toEqual([
     [60, 64, 67],
     [59, 62, 65, 67],
     [60, 64, 67],
@@ -62,7 +66,7 @@ test('moves between a triad and a seventh by step', () => {
 });
 
 test('leaves a repeated chord where it is', () => {
-  const [, first, second] = playSmoothly([{ degree: 1 }, { degree: 5 }, { degree: 5 }]);
+  const [, first, second] = chooseSmoothChords([{ degree: 1 }, { degree: 5 }, { degree: 5 }]);
 
   expect(getNotes(second)).toEqual(getNotes(first));
 });
@@ -75,7 +79,7 @@ test.each(['close', 'open'])(
       [1, 4, 6].flatMap((octave) =>
         [0, 1, 2, 3].map((inversion) =>
           measureMovement(
-            playSmoothly([...POP_STEPS, POP_STEPS[0]], { key, octave, inversion, voicing }),
+            chooseSmoothChords([...POP_STEPS, POP_STEPS[0]], { key, octave, inversion, voicing }),
           ),
         ),
       ),
@@ -86,7 +90,7 @@ test.each(['close', 'open'])(
 );
 
 test.each(KEYS)('repeats the first cycle of I–V–vi–IV for 100 cycles in key %i', (key) => {
-  const noteLists = playSmoothly(repeatSteps(POP_STEPS, 100), { key }).map(getNotes);
+  const noteLists = chooseSmoothChords(repeatSteps(POP_STEPS, 100), { key }).map(getNotes);
 
   expect(noteLists).toEqual(repeatSteps(noteLists.slice(0, 4), 100));
 });
@@ -99,12 +103,12 @@ test.each([
     degrees.map((degree) => ({ degree })),
     100,
   );
-  const notes = playSmoothly(steps).slice(1).flatMap(getNotes);
+  const notes = chooseSmoothChords(steps).slice(1).flatMap(getNotes);
 
   expect(notes.filter((note) => note < 55 || note > 79)).toEqual([]);
 });
 
-test('keeps any sequence playable, storable and within 16 semitones of the unsmoothed chords', () => {
+describe('in any sequence of chords', () => {
   const settingsArbitrary = fc.record({
     key: fc.constantFrom(...KEYS),
     scale: fc.constantFrom(...SCALE_IDS),
@@ -120,18 +124,45 @@ test('keeps any sequence playable, storable and within 16 semitones of the unsmo
     { minLength: 20, maxLength: 40 },
   );
 
-  fc.assert(
-    fc.property(settingsArbitrary, stepsArbitrary, (settings, steps) =>
-      playSmoothly(steps, settings).every(
-        (chord, index) =>
-          getNotes(chord).every((note) => note >= 0 && note <= 127) &&
-          chord.specification.octave >= 0 &&
-          chord.specification.octave <= 7 &&
+  const sequenceArbitrary = fc.record({ settings: settingsArbitrary, steps: stepsArbitrary });
+  const propertyOptions = { seed: 1, numRuns: 200 };
+
+  test('every note is in the MIDI range', () => {
+    fc.assert(
+      fc.property(sequenceArbitrary, ({ settings, steps }) => {
+        const notes = chooseSmoothChords(steps, settings).flatMap(getNotes);
+
+        expect(notes.filter((note) => note < 0 || note > 127)).toEqual([]);
+      }),
+      propertyOptions,
+    );
+  });
+
+  test('every specification satisfies the chord schema', () => {
+    fc.assert(
+      fc.property(sequenceArbitrary, ({ settings, steps }) => {
+        const invalidChords = chooseSmoothChords(steps, settings).filter(
+          (chord) => !v.is(chordSpecificationSchema, chord.specification),
+        );
+
+        expect(invalidChords).toEqual([]);
+      }),
+      propertyOptions,
+    );
+  });
+
+  test('every mean pitch is within 16 semitones of the unsmoothed chord’s', () => {
+    fc.assert(
+      fc.property(sequenceArbitrary, ({ settings, steps }) => {
+        const distances = chooseSmoothChords(steps, settings).map((chord, index) =>
           Math.abs(
             getMeanPitch(chord) - getMeanPitch(createChord({ ...settings, ...steps[index] })),
-          ) < 16,
-      ),
-    ),
-    { seed: 1, numRuns: 200 },
-  );
+          ),
+        );
+
+        expect(Math.max(...distances)).toBeLessThan(16);
+      }),
+      propertyOptions,
+    );
+  });
 });

@@ -1,7 +1,7 @@
 import { createFakeClock } from '../../test/fakes/fake-clock';
 import { createBeatGrid, getBeatAtTime } from './beat-grid';
 
-test('the first user starts the grid, and a second one joins its beat', () => {
+test('the first holder starts the grid, and a second one joins its beat', () => {
   const clock = createFakeClock(1000);
   const grid = createBeatGrid(clock, 120);
 
@@ -12,19 +12,30 @@ test('the first user starts the grid, and a second one joins its beat', () => {
   expect(grid.getTimeline().originMs).toBe(1060);
 });
 
-test('the grid is active until its last user releases it', () => {
+test('the grid is active until its last holder releases it', () => {
   const grid = createBeatGrid(createFakeClock(), 120);
-  const [releaseFirst, releaseSecond] = [grid.acquireGrid(0), grid.acquireGrid(0)];
+  const releaseFirstHolder = grid.acquireGrid(0);
+  const releaseSecondHolder = grid.acquireGrid(0);
 
-  releaseFirst();
-  releaseFirst();
-  const isActiveWithOneUser = grid.isActive();
-  releaseSecond();
+  releaseFirstHolder();
+  const isActiveWithOneHolder = grid.isActive();
+  releaseSecondHolder();
 
-  expect([isActiveWithOneUser, grid.isActive()]).toEqual([true, false]);
+  expect([isActiveWithOneHolder, grid.isActive()]).toEqual([true, false]);
 });
 
-test('subscribers learn when a grid of steps gains and loses its bars', () => {
+test('a repeated release does not release another holder', () => {
+  const grid = createBeatGrid(createFakeClock(), 120);
+  const releaseGrid = grid.acquireGrid(0);
+  grid.acquireGrid(0);
+
+  releaseGrid();
+  releaseGrid();
+
+  expect(grid.isActive()).toBe(true);
+});
+
+test('subscribers are notified when hasBars changes', () => {
   const grid = createBeatGrid(createFakeClock(), 120);
   const hasBarsValues: boolean[] = [];
   grid.subscribe(() => hasBarsValues.push(grid.hasBars()));

@@ -1,5 +1,4 @@
 import { act } from '@testing-library/react-native';
-import { getProgressions } from '../../src/theory/progressions';
 import { pressCell } from '../connections/connection-fixture';
 import { renderConnections } from '../connections/render-connections';
 import { TABLET } from '../screens/render-app';
@@ -12,19 +11,14 @@ async function startLesson() {
   const app = await renderConnections({ windowSize: TABLET });
   await app.chooseMode('host');
   const guests = [];
-  for (const instrumentPreset of GUEST_PROGRAMS) {
-    guests.push(
-      await app.addGuest({ instrumentPreset, key: instrumentPreset % 12, scale: 'blues' }),
-    );
+  for (const [key, instrumentPreset] of GUEST_PROGRAMS.entries()) {
+    guests.push(await app.addGuest({ instrumentPreset, key, scale: 'blues' }));
   }
   await app.pressControl('close-button');
   await app.tapView('setup-button');
   await app.pressControl('key-option-3');
   await app.pressControl('progression-button');
-  const progression = getProgressions('major').find(
-    ({ steps }) => steps.map(({ degree }) => degree).join() === '1,5,6,4',
-  );
-  await app.pressControl(`progression-option-${progression?.id}`);
+  await app.pressControl('progression-option-pop');
   await app.tapView('guide-loop-button');
   return { app, guests };
 }
@@ -33,7 +27,7 @@ test('the teacher’s progression reaches all eight guests, bar by bar', async (
   const { app, guests } = await startLesson();
   const symbolsByGuest = guests.map(() => new Set());
 
-  for (let halfBar = 0; halfBar < 10; halfBar += 1) {
+  for (let halfBarIndex = 0; halfBarIndex < 10; halfBarIndex += 1) {
     await app.advanceByMs(BAR_DURATION_MS / 2);
     guests.forEach(({ services }, index) => {
       const { chord } = services.accompaniment.state;

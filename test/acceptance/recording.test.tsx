@@ -51,7 +51,19 @@ test('acceptance check 8: Rec twice says "Nothing recorded." and lists nothing',
   expect(screen.getByText('No recordings yet — tap Rec on the Play screen.')).toBeOnTheScreen();
 });
 
-test('an arpeggio is recorded on its grid, without the metronome’s clicks', async () => {
+test('the metronome’s clicks are not recorded', async () => {
+  const app = await renderPlay();
+  await app.tapView('metronome-button');
+
+  await app.tapView('record-button');
+  await app.advanceByMs(2000);
+  await app.tapView('record-button');
+
+  expect(app.audio.getClicks()).toHaveLength(4);
+  expect(screen.getByText('Nothing recorded.')).toBeOnTheScreen();
+});
+
+test('an arpeggio is recorded on the metronome’s grid', async () => {
   const app = await renderPlay({ settings: { tourCompleted: true, arpOn: true } });
   await app.tapView('metronome-button');
   await app.tapView('record-button');

@@ -12,9 +12,9 @@ type InstrumentTarget = Instrument & { settings: SettingsStore; clock: FakeClock
 
 const INPUT_IDS = ['a', 'b', 'c', 'd'];
 
-const inputId = fc.constantFrom(...INPUT_IDS);
-const degree = fc.constantFrom(...DEGREES);
-const settingsChange = fc.oneof(
+const inputIdArbitrary = fc.constantFrom(...INPUT_IDS);
+const degreeArbitrary = fc.constantFrom(...DEGREES);
+const settingsChangeArbitrary = fc.oneof(
   fc.record({ key: fc.nat(11) }),
   fc.record({ scale: fc.constantFrom(...SCALE_IDS) }),
   fc.record({ octave: fc.integer({ min: 1, max: 6 }) }),
@@ -33,10 +33,10 @@ const settingsChange = fc.oneof(
 export function defineAction<Target, Args extends unknown[]>(
   name: string,
   args: fc.Arbitrary<Args>,
-  perform: (target: Target, ...args: Args) => unknown,
+  performAction: (target: Target, ...args: Args) => unknown,
 ) {
   return args.map((values) => ({
-    perform: (target: Target) => perform(target, ...values),
+    performAction: (target: Target) => performAction(target, ...values),
     toString: () => `${name}(${JSON.stringify(values)})`,
   }));
 }
@@ -44,41 +44,49 @@ export function defineAction<Target, Args extends unknown[]>(
 function defineInstrumentAction<Args extends unknown[]>(
   name: string,
   args: fc.Arbitrary<Args>,
-  perform: (target: InstrumentTarget, ...args: Args) => void,
+  performAction: (target: InstrumentTarget, ...args: Args) => void,
 ) {
-  return defineAction(name, args, perform);
+  return defineAction(name, args, performAction);
 }
 
-/** Any one thing that a player does on Play or in Setup, or the passing of time. */
+/** One user action on Play or in Setup, or an advance of the clock. */
 export const INSTRUMENT_ACTIONS = fc.oneof(
   defineInstrumentAction(
     'pressCell',
-    fc.tuple(inputId, fc.nat(16), fc.nat(127)),
-    ({ strip }, id, cellIndex, modulation) => strip.pressCell(id, { cellIndex, modulation }, 100),
+    fc.tuple(inputIdArbitrary, fc.nat(16), fc.nat(127)),
+    ({ strip }, inputId, cellIndex, modulation) =>
+      strip.pressCell(inputId, { cellIndex, modulation }, 100),
   ),
   defineInstrumentAction(
     'moveToCell',
-    fc.tuple(inputId, fc.nat(14), fc.nat(127)),
-    ({ strip }, id, cellIndex, modulation) => strip.moveInput(id, { cellIndex, modulation }),
+    fc.tuple(inputIdArbitrary, fc.nat(14), fc.nat(127)),
+    ({ strip }, inputId, cellIndex, modulation) =>
+      strip.moveInput(inputId, { cellIndex, modulation }),
   ),
-  defineInstrumentAction('pressPad', fc.tuple(inputId, degree), ({ chordPads }, ...args) =>
-    chordPads.pressPad(...args, 100),
+  defineInstrumentAction(
+    'pressPad',
+    fc.tuple(inputIdArbitrary, degreeArbitrary),
+    ({ chordPads }, ...args) => chordPads.pressPad(...args, 100),
   ),
-  defineInstrumentAction('moveToPad', fc.tuple(inputId, degree), ({ chordPads }, ...args) =>
-    chordPads.moveInput(...args),
+  defineInstrumentAction(
+    'moveToPad',
+    fc.tuple(inputIdArbitrary, degreeArbitrary),
+    ({ chordPads }, ...args) => chordPads.moveInput(...args),
   ),
-  defineInstrumentAction('releaseInput', fc.tuple(inputId), (fixture, id) =>
-    fixture.releaseInput(id),
+  defineInstrumentAction('releaseInput', fc.tuple(inputIdArbitrary), (target, inputId) =>
+    target.releaseInput(inputId),
   ),
-  defineInstrumentAction('cancelInput', fc.tuple(inputId), (fixture, id) =>
-    fixture.cancelInput(id),
+  defineInstrumentAction('cancelInput', fc.tuple(inputIdArbitrary), (target, inputId) =>
+    target.cancelInput(inputId),
   ),
-  defineInstrumentAction('updateSettings', fc.tuple(settingsChange), ({ settings }, changes) =>
-    settings.updateSettings(changes),
+  defineInstrumentAction(
+    'updateSettings',
+    fc.tuple(settingsChangeArbitrary),
+    ({ settings }, changes) => settings.updateSettings(changes),
   ),
   defineInstrumentAction(
     'chooseQuality',
-    fc.tuple(degree, fc.constantFrom(...CHORD_QUALITY_IDS)),
+    fc.tuple(degreeArbitrary, fc.constantFrom(...CHORD_QUALITY_IDS)),
     ({ padChords }, ...args) => padChords.chooseQuality(...args),
   ),
   defineInstrumentAction('setLatchEnabled', fc.tuple(fc.boolean()), ({ chordPads }, isEnabled) =>
@@ -98,7 +106,7 @@ export const INSTRUMENT_ACTIONS = fc.oneof(
   ),
 );
 
-/** What a player does to stop: lift every finger, and turn Hold and the loop off. */
+/** Stops as a player does, without `releaseAll`. */
 export function stopPlaying({ releaseInput, chordPads, guide }: InstrumentTarget) {
   INPUT_IDS.forEach(releaseInput);
   chordPads.setLatchEnabled(false);

@@ -3,7 +3,7 @@ import { createServicesFixture, type ServicesFixture } from './services-fixture'
 
 const SUSPENSIONS: [string, (app: ServicesFixture) => void][] = [
   ['an audio interruption', (app) => app.audio.interruptOutput()],
-  ['the background', (app) => app.setAppState('background')],
+  ['backgrounding', (app) => app.setAppState('background')],
 ];
 
 async function startProgressionLoop() {
@@ -33,7 +33,7 @@ test.each(SUSPENSIONS)('%s stops the progression loop', async (_, suspendApp) =>
   expect(app.instrument.guide.state.isLooping).toBe(false);
 });
 
-test('the progression loop goes on when the app only loses focus', async () => {
+test('the progression loop continues when the app only loses focus', async () => {
   const app = await startProgressionLoop();
 
   app.setAppState('inactive');

@@ -8,8 +8,8 @@ import { createServicesFixture, type ServicesFixture } from './services-fixture'
 
 const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 40 };
 
-function defineCommand(name: string, perform: (app: ServicesFixture) => unknown) {
-  return defineAction(name, fc.tuple(), perform);
+function defineCommand(name: string, performAction: (app: ServicesFixture) => unknown) {
+  return defineAction(name, fc.tuple(), performAction);
 }
 
 async function playLatestRecording({ recordings: { library, player } }: ServicesFixture) {
@@ -20,11 +20,13 @@ async function playLatestRecording({ recordings: { library, player } }: Services
 const appActions = fc.oneof(
   {
     weight: 4,
-    arbitrary: defineCommand('rec', (app) => app.recordings.recorder.toggleRecording()),
+    arbitrary: defineCommand('toggleRecording', (app) => app.recordings.recorder.toggleRecording()),
   },
-  defineCommand('keep', (app) => app.recordings.recentPerformance.keepRecentPerformance()),
-  defineCommand('play', playLatestRecording),
-  defineCommand('playAlong', async (app) => {
+  defineCommand('keepRecentPerformance', (app) =>
+    app.recordings.recentPerformance.keepRecentPerformance(),
+  ),
+  defineCommand('playLatestRecording', playLatestRecording),
+  defineCommand('beginPlayAlong', async (app) => {
     await playLatestRecording(app);
     app.recordings.player.beginPlayAlong();
   }),
@@ -32,7 +34,7 @@ const appActions = fc.oneof(
     guide.chooseProgression(getProgressions(settings.getSettings().scale)[0]);
     guide.startLoop();
   }),
-  defineCommand('interrupt', ({ audio }) => audio.interruptOutput()),
+  defineCommand('interruptOutput', ({ audio }) => audio.interruptOutput()),
   defineCommand('endInterruption', ({ audio }) => audio.endInterruption()),
   defineCommand('changeRoute', ({ audio }) => audio.changeRoute()),
   defineAction('seekTo', fc.tuple(fc.nat(3000)), (app: ServicesFixture, positionMs) =>
@@ -64,12 +66,12 @@ const sessions = fc.array(fc.oneof({ weight: 2, arbitrary: INSTRUMENT_ACTIONS },
 
 /** Performs `actions`, then stops as a player does, and lets the notes' releases pass. */
 async function runSession(
-  actions: { perform: (target: ServicesFixture & Instrument) => unknown }[],
+  actions: { performAction: (target: ServicesFixture & Instrument) => unknown }[],
 ) {
   const app = await createServicesFixture();
   const target = { ...app, ...app.instrument };
   for (const action of actions) {
-    await action.perform(target);
+    await action.performAction(target);
     await flushPromises();
   }
   stopPlaying(target);
@@ -98,25 +100,30 @@ async function findUnbalancedNotes({ storage }: ServicesFixture) {
   return unbalancedNotes;
 }
 
-test('after any session, nothing sounds and every saved recording is complete and balanced', async () => {
+test('after any session, no note is sounding or scheduled', async () => {
+  await fc.assert(
+    fc.asyncProperty(sessions, async (actions) => {
+      const { audio } = await runSession(actions);
+
+      expect([...audio.getSoundingNotes(), ...audio.getPendingNotes()]).toEqual([]);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('after any session, every recording is stored completely', async () => {
   await fc.assert(
     fc.asyncProperty(sessions, async (actions) => {
       const app = await runSession(actions);
 
       expect({
-        soundingNotes: app.audio.getSoundingNotes(),
-        pendingNotes: app.audio.getPendingNotes(),
         unbalancedNotes: await findUnbalancedNotes(app),
-        unfinished: await createRecordingRepository(app.storage).listInterruptedRecordings(),
-        unsaved: app.recordings.library.state.unsavedRecordings,
-      }).toEqual({
-        soundingNotes: [],
-        pendingNotes: [],
-        unbalancedNotes: [],
-        unfinished: [],
-        unsaved: [],
-      });
+        interruptedRecordings: await createRecordingRepository(
+          app.storage,
+        ).listInterruptedRecordings(),
+        unsavedRecordings: app.recordings.library.state.unsavedRecordings,
+      }).toEqual({ unbalancedNotes: [], interruptedRecordings: [], unsavedRecordings: [] });
     }),
     PROPERTY_OPTIONS,
   );
-}, 120_000);
+});

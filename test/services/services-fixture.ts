@@ -1,6 +1,6 @@
-import { flushPromises } from '../fakes/flush-promises';
 import { createServices } from '../../src/services/create-services';
 import { createFakePlatform, type FakePlatformOverrides } from '../fakes/fake-platform';
+import { flushPromises } from '../fakes/flush-promises';
 
 export type ServicesFixture = Awaited<ReturnType<typeof launchServices>>;
 

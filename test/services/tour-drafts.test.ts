@@ -5,7 +5,7 @@ function getRecordingNames({ recordings }: ServicesFixture) {
   return recordings.library.state.recordings.map(({ name }) => name);
 }
 
-/** Launches for a user who has finished the tour, on a database that opens when told to. */
+/** Launches for a user who has finished the tour, on a database that opens at `finishOpening`. */
 async function relaunchWithSlowDatabase() {
   const { database } = await createServicesFixture();
   let finishOpening = () => {};
@@ -32,7 +32,7 @@ test('a recording that ends while the database opens is saved', async () => {
   expect(getRecordingNames(app)).toEqual(['Sketch 1']);
 });
 
-test('a recording that starts while the database opens goes on', async () => {
+test('a recording that starts while the database opens continues', async () => {
   const { app, finishOpening } = await relaunchWithSlowDatabase();
   app.recordings.recorder.toggleRecording();
 
