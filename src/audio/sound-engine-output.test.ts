@@ -1,8 +1,8 @@
 import {
   createEngineFixture,
   createRunningEngineFixture,
+  flushPromises,
 } from '../../test/fakes/audio-engine-fixture';
-import { flushPromises } from '../../test/fakes/flush-promises';
 import { createNoteId } from '../midi/events';
 
 describe('while the output is starting', () => {
