@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { shareFile } from './phone-file-exporter';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 const MIDI_FILE = { fileName: 'Étude 1.mid', mimeType: 'audio/midi', data: Uint8Array.of(77, 84) };
 
@@ -22,4 +22,18 @@ test('leaves only the latest export in the cache', async () => {
 
   const files = new Directory(Paths.cache, 'exports').list();
   expect(files.map(({ name }) => name)).toEqual(['Chorus.mid']);
+});
+
+test('does not fail when a second tap arrives while Android opens the share sheet', async () => {
+  const error = new Error('Another share request is being processed now.');
+  shareAsync.mockRejectedValueOnce(Object.assign(error, { code: 'ERR_SHARING_IN_PROGRESS' }));
+
+  await expect(shareFile(MIDI_FILE)).resolves.toBeUndefined();
+});
+
+test('rejects when the share sheet cannot open', async () => {
+  const error = new Error('Failed to share the file');
+  shareAsync.mockRejectedValueOnce(Object.assign(error, { code: 'ERR_SHARING_FAILED' }));
+
+  await expect(shareFile(MIDI_FILE)).rejects.toBe(error);
 });

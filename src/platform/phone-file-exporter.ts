@@ -2,6 +2,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { ExportedFile } from '../base/file-exporter';
 
+/** Android's answer to a second tap that lands before the share sheet covers the button. */
+const SHARING_IN_PROGRESS_CODE = 'ERR_SHARING_IN_PROGRESS';
+
 /** Writes the file to the cache and opens the share sheet with it. */
 export async function shareFile({ fileName, mimeType, data }: ExportedFile): Promise<void> {
   // The receiving app may read the file after the sheet closes, so it stays until the next export.
@@ -12,5 +15,8 @@ export async function shareFile({ fileName, mimeType, data }: ExportedFile): Pro
   const file = new File(exportDirectory, fileName);
   file.create();
   file.write(data);
-  await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+  const options = { mimeType, dialogTitle: fileName };
+  await shareAsync(file.uri, options).catch((error: { code?: string }) => {
+    if (error.code !== SHARING_IN_PROGRESS_CODE) throw error;
+  });
 }
