@@ -111,6 +111,9 @@ test('refuses a WebSocket at another path', async () => {
 });
 
 test('tells a second launch that the app is already running', async () => {
+  // Without the probe's timeout, the result does not depend on the machine's speed.
+  jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(new AbortController().signal);
+
   await expect(startServer(port)).rejects.toThrow('already running');
 });
 
