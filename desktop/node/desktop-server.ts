@@ -24,7 +24,7 @@ interface DesktopServer {
 }
 
 const BRIDGE_PATH = '/bridge';
-/** The largest UDP datagram plus its frame header fits with room to spare. */
+/** Exceeds the largest UDP datagram (64 KiB) plus its frame header. */
 const MAX_BRIDGE_MESSAGE_BYTES = 128 * 1024;
 
 const RESPONSE_HEADERS = new Map([

@@ -62,7 +62,7 @@ async function openAsset(asset: Asset): Promise<ReadRange> {
   const fileHandle = new File(localUri).open(FileMode.ReadOnly);
 
   return async ({ byteOffset, byteLength }) => {
-    // `readBytes` blocks, so touches get a turn before each read.
+    // `readBytes` blocks, so pending touch events are handled before each read.
     await new Promise((resolve) => setTimeout(resolve, 0));
     fileHandle.offset = byteOffset;
     return fileHandle.readBytes(byteLength);

@@ -5,6 +5,7 @@ import {
   emitScanEvent,
   zeroconfModule,
 } from '../../test/fakes/fake-zeroconf-module';
+import { flushPromises } from '../../test/fakes/flush-promises';
 import { createPhoneNetworkPlatform } from './phone-network-platform';
 
 /** Android's native methods take the implementation's name as an extra argument. */
@@ -45,8 +46,12 @@ describe('browsing', () => {
   test('scans for the UDP service type', () => {
     expect(zeroconfModule.scan.mock.calls).toEqual([
       [
-        ...[expect.any(String), 'theory-jam', 'udp', 'local.'],
-        ...[...IMPLEMENTATION_ARGS, { resolveTimeout: 5 }],
+        expect.any(String),
+        'theory-jam',
+        'udp',
+        'local.',
+        ...IMPLEMENTATION_ARGS,
+        { resolveTimeout: 5 },
       ],
     ]);
   });
@@ -95,7 +100,7 @@ describe('browsing', () => {
     expect(services).toHaveLength(1);
   });
 
-  test('forgets the services of a failed scan', () => {
+  test('clears the services of a failed scan', () => {
     resolveJam();
 
     failScan();
@@ -113,7 +118,7 @@ describe('browsing', () => {
     expect(onError).not.toHaveBeenCalled();
   });
 
-  test('gives up after three failures in a row', () => {
+  test('ends with an error after three consecutive failures', () => {
     for (let count = 0; count < 3; count++) {
       failScan();
       clock.advanceByMs(1000);
@@ -131,14 +136,20 @@ describe('browsing', () => {
     expect(zeroconfModule.stop.mock.calls).toEqual([[scanId, ...IMPLEMENTATION_ARGS]]);
   });
 
-  test('neither restarts nor reports after stopping', () => {
+  test('does not restart a failed scan after stopping', () => {
     failScan();
 
     stopBrowsing();
     clock.advanceByMs(1000);
-    resolveJam();
 
     expect(zeroconfModule.scan).toHaveBeenCalledTimes(1);
+  });
+
+  test('reports no service after stopping', () => {
+    stopBrowsing();
+
+    resolveJam();
+
     expect(services).toEqual([]);
   });
 });
@@ -153,8 +164,6 @@ describe('advertising', () => {
     stopAdvertising = discovery.advertiseService({ ...JAM, type: 'apple-midi' }, onError);
   });
 
-  const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
-
   function completeRegistration(name = JAM.name) {
     registration.resolve({ ...JAM, name, addresses: [] });
     return flushPromises();
@@ -163,8 +172,14 @@ describe('advertising', () => {
   test('registers the service with its TXT pairs', () => {
     expect(zeroconfModule.registerService.mock.calls).toEqual([
       [
-        ...['apple-midi', 'udp', 'local.', 'Jam', 47322, [['name', 'Zoë 🎹']]],
-        ...[...IMPLEMENTATION_ARGS, {}],
+        'apple-midi',
+        'udp',
+        'local.',
+        'Jam',
+        47322,
+        [['name', 'Zoë 🎹']],
+        ...IMPLEMENTATION_ARGS,
+        {},
       ],
     ]);
   });

@@ -24,7 +24,7 @@ describe('contract', () => {
   testDatagramSocketContract(async () => ({ network, clock, address }));
 });
 
-test('dates a datagram back by the time that it waited for JavaScript', async () => {
+test('subtracts the time that a datagram was queued from its receivedAtMs', async () => {
   const socket = await openRecordingSocket(createPhoneNetworkPlatform(createFakeClock(5000)));
   const datagram = { data: new ArrayBuffer(1), address, port: 5004, ageMs: 400 };
   jest.spyOn(udpModule, 'takeDatagrams').mockReturnValueOnce([datagram]);
@@ -46,7 +46,7 @@ test('stops delivering a batch when a handler closes the socket', async () => {
   expect(onDatagram).toHaveBeenCalledTimes(1);
 });
 
-test("a closed socket's late callback leaves the next socket's datagrams alone", async () => {
+test("a closed socket's late callback does not consume the next socket's datagrams", async () => {
   const socket = await openRecordingSocket(network, 5004);
   socket.sendDatagram(Uint8Array.of(1), { address, port: 5004 });
   socket.closeSocket();

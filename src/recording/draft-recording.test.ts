@@ -4,7 +4,7 @@ import { createRecordingFixture } from '../../test/fakes/recording-fixture';
 async function createAppWithDraft() {
   const app = await createRecordingFixture();
   app.draft.setDraftModeEnabled(true);
-  await app.record(async () => {
+  await app.recordSketch(async () => {
     app.playNotes([60, 64], 1500);
     await flushPromises();
   });
@@ -39,7 +39,7 @@ test('a discarded draft does not advance the sketch number', async () => {
   app.draft.discardDraft();
   app.draft.setDraftModeEnabled(false);
 
-  await app.record(() => app.playNotes([60]));
+  await app.recordSketch(() => app.playNotes([60]));
 
   expect(app.getNames()).toEqual(['Sketch 1']);
 });
@@ -66,7 +66,7 @@ test('discarding ends a draft that is still being recorded', async () => {
 test('a recording that began before draft mode is saved as usual', async () => {
   const app = await createRecordingFixture();
 
-  await app.record(() => {
+  await app.recordSketch(() => {
     app.playNotes([60]);
     app.draft.setDraftModeEnabled(true);
     app.draft.discardDraft();

@@ -2,22 +2,34 @@ import { createFakeClock } from '../../test/fakes/fake-clock';
 import { flushPromises } from '../../test/fakes/flush-promises';
 import { processInSlices } from './process-in-slices';
 
-test('lets timers run between slices, and still processes every item in order', async () => {
-  const clock = createFakeClock();
-  const items = Array.from({ length: 40 }, (_, index) => index);
-  const processedItems: number[] = [];
-  const countsAtTimers: number[] = [];
+const ITEMS = Array.from({ length: 40 }, (_, index) => index);
 
-  void processInSlices(clock, items, (item) => {
+/** Each item takes 1 ms. */
+async function processItems() {
+  const clock = createFakeClock();
+  const processedItems: number[] = [];
+  const itemCountsAtTimers: number[] = [];
+
+  void processInSlices(clock, ITEMS, (item) => {
     processedItems.push(item);
     clock.blockForMs(1);
   });
   while (clock.getTimerCount() > 0) {
-    countsAtTimers.push(processedItems.length);
+    itemCountsAtTimers.push(processedItems.length);
     clock.advanceByMs(0);
     await flushPromises();
   }
+  return { processedItems, itemCountsAtTimers };
+}
 
-  expect(countsAtTimers).toEqual([16, 32]);
-  expect(processedItems).toEqual(items);
+test('lets timers run between slices', async () => {
+  const { itemCountsAtTimers } = await processItems();
+
+  expect(itemCountsAtTimers).toEqual([16, 32]);
+});
+
+test('processes every item in order', async () => {
+  const { processedItems } = await processItems();
+
+  expect(processedItems).toEqual(ITEMS);
 });

@@ -30,7 +30,7 @@ export interface RecordingLibrary {
   /** A valtio proxy. */
   state: Readonly<LibraryState>;
   loadRecordings: () => Promise<void>;
-  /** `describeSuccess` words the notification, given the recording's name. */
+  /** `describeSuccess` returns the notification's message for the saved recording's `name`. */
   saveTake: (take: Take, describeSuccess?: (name: string) => string) => Promise<void>;
   retrySave: (recordingId: string) => Promise<void>;
   loadSequence: (recordingId: string) => Promise<Sequence>;
@@ -68,7 +68,7 @@ export function createRecordingLibrary(dependencies: LibraryDependencies): Recor
 
   async function storeTake(take: Take, describeSuccess: (name: string) => string): Promise<void> {
     try {
-      // The events go first: from then on, a recording survives the end of the process.
+      // The events are stored first, so that the next launch can recover the take after a crash.
       await repository.appendEvents(take, take.events.at(-1)?.timeMs ?? 0);
       const summary = await summarizeTake(clock, take);
       const name = await repository.completeRecording(summary);

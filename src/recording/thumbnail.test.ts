@@ -1,11 +1,11 @@
 import { createRecordingFixture } from '../../test/fakes/recording-fixture';
 import { parseThumbnail } from './thumbnail';
 
-test('places each note in time with its scale degree', async () => {
+test('gives each note its relative start, end and scale degree', async () => {
   const app = await createRecordingFixture();
   app.settings.updateSettings({ scale: 'blues' });
 
-  await app.record(() => {
+  await app.recordSketch(() => {
     app.playNotes([63, 66]);
     app.playChord([62, 64], 1000);
   });
@@ -21,7 +21,7 @@ test('places each note in time with its scale degree', async () => {
 test('samples a long recording from its start to its end', async () => {
   const app = await createRecordingFixture();
 
-  await app.record(() => app.playNotes(Array(1000).fill(60), 10));
+  await app.recordSketch(() => app.playNotes(Array(1000).fill(60), 10));
 
   const notes = parseThumbnail(app.getLatestRecording().thumbnail);
   expect([notes.length, notes[0].start, notes.at(-1)?.end]).toEqual([28, 0, 1]);

@@ -137,11 +137,11 @@ export async function createRecordingFixture(databaseFile?: Uint8Array) {
     scheduleStep(note: number, startTimeMs: number, durationMs: number) {
       scheduler.scheduleNote({ ...createAttack(note, { part: 'chord' }), startTimeMs, durationMs });
     },
-    modulate(value: number) {
+    setModulation(value: number) {
       const timeMs = clock.getTimeMs();
       scheduler.sendEvent({ type: 'modulation', timeMs, channel: LOCAL_CHANNEL, value });
     },
-    async record(perform: () => void | Promise<void>) {
+    async recordSketch(perform: () => void | Promise<void>) {
       recorder.toggleRecording();
       await perform();
       await recorder.stopRecording();

@@ -8,7 +8,7 @@ import { getLocalAddresses } from './ipv4-interfaces';
 import { checkMdnsPort } from './mdns-port';
 
 const QUERY_INTERVAL_MS = 3000;
-/** A service that misses three queries in a row has left without a goodbye. */
+/** A service that misses three queries in a row went offline without a goodbye packet. */
 const SERVICE_TIMEOUT_MS = 10_000;
 
 /** A client queries on one interface: by default only that of the default route, such as a VPN. */
@@ -17,7 +17,7 @@ function createClient(interfaceAddress: string): Bonjour {
   return new Bonjour({ interface: interfaceAddress, bind: '0.0.0.0' } as Partial<ServiceConfig>);
 }
 
-function toDiscoveredService(service: Service): DiscoveredService {
+function convertService(service: Service): DiscoveredService {
   const { name, port, addresses = [], referer } = service;
   // The response's IPv4 source is known to be reachable. A link-local record lacks its zone.
   const orderedAddresses = [
@@ -59,7 +59,7 @@ function startQueries(
 
   function storeService(service: Service): void {
     entries.set(service.name, {
-      service: toDiscoveredService(service),
+      service: convertService(service),
       seenAtMs: clock.getTimeMs(),
     });
     reportChanges();

@@ -25,7 +25,7 @@ async function bindSocket(type: SocketType, port: number): Promise<Socket> {
 }
 
 /** Binds a dual-stack socket, or an IPv4 socket on a system without IPv6. */
-async function bindWidestSocket(port: number): Promise<Socket> {
+async function bindSupportedSocket(port: number): Promise<Socket> {
   try {
     return await bindSocket('udp6', port);
   } catch (error) {
@@ -46,7 +46,7 @@ export async function openNodeSocket(
   requestedPort: number,
   handlers: SocketHandlers,
 ): Promise<DatagramSocket> {
-  const socket = await bindWidestSocket(requestedPort);
+  const socket = await bindSupportedSocket(requestedPort);
   const { family, port } = socket.address();
   let state: 'open' | 'draining' | 'closed' = 'open';
 

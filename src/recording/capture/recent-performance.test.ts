@@ -60,13 +60,23 @@ test('does not save the same playing twice', async () => {
   ]);
 });
 
-test('has nothing to keep, and no timer, once the notes have expired', async () => {
+test.each([
+  [true, 119_000],
+  [false, 126_000],
+])('hasNotes is %s %i ms after the last note', async (expected, delayMs) => {
   const app = await createRecordingFixture();
   app.playNotes([60]);
-  expect(app.recentPerformance.state.hasNotes).toBe(true);
+
+  app.clock.advanceByMs(delayMs);
+
+  expect(app.recentPerformance.state.hasNotes).toBe(expected);
+});
+
+test('leaves no timer running once the notes have expired', async () => {
+  const app = await createRecordingFixture();
+  app.playNotes([60]);
 
   app.clock.advanceByMs(126_000);
 
-  expect(app.recentPerformance.state.hasNotes).toBe(false);
   expect(app.clock.getTimerCount()).toBe(0);
 });

@@ -5,7 +5,7 @@ describe('what is recorded', () => {
   test('saves five notes as Sketch 1', async () => {
     const app = await createRecordingFixture();
 
-    await app.record(() => app.playNotes([60, 62, 64, 65, 67]));
+    await app.recordSketch(() => app.playNotes([60, 62, 64, 65, 67]));
 
     expect(app.library.state.recordings).toMatchObject([
       { name: 'Sketch 1', noteCount: 5, durationMs: 2500, tempo: 120, instrumentPreset: 0 },
@@ -15,8 +15,8 @@ describe('what is recorded', () => {
   test('discards a recording without a note and leaves no row', async () => {
     const app = await createRecordingFixture();
 
-    await app.record(() => {
-      app.modulate(90);
+    await app.recordSketch(() => {
+      app.setModulation(90);
       app.clock.advanceByMs(5000);
     });
 
@@ -29,7 +29,7 @@ describe('what is recorded', () => {
     const releaseChord = app.holdChord([60, 64]);
     app.clock.advanceByMs(9000);
 
-    await app.record(() => {
+    await app.recordSketch(() => {
       app.clock.advanceByMs(700);
       releaseChord();
     });
@@ -43,7 +43,7 @@ describe('what is recorded', () => {
   test('closes a note that is held when recording stops', async () => {
     const app = await createRecordingFixture();
 
-    await app.record(() => {
+    await app.recordSketch(() => {
       app.holdNote(60);
       app.clock.advanceByMs(800);
     });
@@ -54,8 +54,8 @@ describe('what is recorded', () => {
   test('keeps the modulation that was sent before the first note', async () => {
     const app = await createRecordingFixture();
 
-    await app.record(() => {
-      app.modulate(90);
+    await app.recordSketch(() => {
+      app.setModulation(90);
       app.playNotes([60]);
     });
 
@@ -65,7 +65,7 @@ describe('what is recorded', () => {
   test('keeps arpeggio steps at their intended times when JavaScript is blocked', async () => {
     const app = await createRecordingFixture();
 
-    await app.record(() => {
+    await app.recordSketch(() => {
       app.scheduleStep(60, app.clock.getTimeMs(), 225);
       app.scheduleStep(64, app.clock.getTimeMs() + 250, 225);
       app.clock.blockForMs(480);
@@ -80,7 +80,7 @@ describe('what is recorded', () => {
   test('leaves out the notes of jam guests', async () => {
     const app = await createRecordingFixture();
 
-    await app.record(() => app.holdNote(60, { channel: 3 })());
+    await app.recordSketch(() => app.holdNote(60, { channel: 3 })());
 
     expect(app.getMessages()).toEqual(['Nothing recorded.']);
   });
@@ -88,7 +88,7 @@ describe('what is recorded', () => {
   test('records changes of tempo, key and sound', async () => {
     const app = await createRecordingFixture();
 
-    await app.record(() => {
+    await app.recordSketch(() => {
       app.playNotes([60]);
       app.settings.updateSettings({ tempo: 200, key: 3, instrumentPreset: 12 });
       app.playNotes([63]);
@@ -106,7 +106,7 @@ describe('time zero', () => {
   test('is the first note without the metronome', async () => {
     const app = await createRecordingFixture();
 
-    await app.record(() => {
+    await app.recordSketch(() => {
       app.clock.advanceByMs(3210);
       app.playNotes([60]);
     });
@@ -124,7 +124,7 @@ describe('time zero', () => {
     app.settings.updateSettings({ metronomeOn: true });
     app.beatGrid.acquireGrid(0);
 
-    await app.record(() => {
+    await app.recordSketch(() => {
       app.clock.advanceByMs(delayMs);
       app.playNotes([60]);
     });
@@ -139,7 +139,7 @@ describe('time zero', () => {
     app.scheduleStep(64, app.clock.getTimeMs() + 250, 225);
     app.clock.advanceByMs(100);
 
-    await app.record(() => app.clock.advanceByMs(500));
+    await app.recordSketch(() => app.clock.advanceByMs(500));
 
     expect((await app.readNotes()).map(([, timeMs]) => timeMs)).toEqual([0, 250]);
   });
@@ -155,15 +155,24 @@ describe('stopping', () => {
     expect(app.recorder.state).toEqual({ isRecording: true, elapsedSeconds: 12 });
   });
 
-  test('stops and saves at 30 minutes, and says so', async () => {
+  async function recordPastLimit() {
     const app = await createRecordingFixture();
     app.recorder.toggleRecording();
     app.holdNote(60);
-
     app.clock.advanceByMs(31 * 60_000);
     await flushPromises();
+    return app;
+  }
+
+  test('stops and saves at 30 minutes', async () => {
+    const app = await recordPastLimit();
 
     expect(await app.readNotes()).toEqual([[60, 0, 30 * 60_000]]);
+  });
+
+  test('reports that the 30-minute limit stopped it', async () => {
+    const app = await recordPastLimit();
+
     expect(app.getMessages().at(-1)).toBe(
       'Recording stopped at the 30-minute limit. Saved “Sketch 1”.',
     );
@@ -195,7 +204,7 @@ describe('stopping', () => {
     app.playNotes([60, 62, 64]);
     app.recorder.toggleRecording();
 
-    await app.record(() => app.playNotes([72]));
+    await app.recordSketch(() => app.playNotes([72]));
     await flushPromises();
 
     expect(app.library.state.recordings.map(({ noteCount }) => noteCount)).toEqual([1, 3]);

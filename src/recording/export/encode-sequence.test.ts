@@ -19,7 +19,7 @@ async function parseExport(app: RecordingFixture, layout?: TrackLayout) {
 
 async function exportPerformance(perform: (app: RecordingFixture) => void, layout?: TrackLayout) {
   const app = await createRecordingFixture();
-  await app.record(() => perform(app));
+  await app.recordSketch(() => perform(app));
   return parseExport(app, layout);
 }
 
@@ -52,7 +52,7 @@ test('writes type 0 at 480 ticks with its name, signatures, tempo and program', 
 
 test('writes the name as UTF-8', async () => {
   const app = await createRecordingFixture();
-  await app.record(() => app.playNotes([60]));
+  await app.recordSketch(() => app.playNotes([60]));
   await app.library.renameRecording(app.getLatestRecording().id, 'Étude ♭7 🎹');
 
   const { tracks } = await parseExport(app);
@@ -107,7 +107,7 @@ test('follows changes of tempo and sound', async () => {
 
 test('writes modulation before its note, and returns it to 0', async () => {
   const { tracks } = await exportPerformance((app) => {
-    app.modulate(90);
+    app.setModulation(90);
     app.playNotes([60]);
   });
 

@@ -22,10 +22,14 @@ export function* mergeByTick(
   const firstIterator = first[Symbol.iterator]();
   let next = firstIterator.next();
   for (const tickedEvent of second) {
-    for (; !next.done && next.value.tick <= tickedEvent.tick; next = firstIterator.next()) {
+    while (!next.done && next.value.tick <= tickedEvent.tick) {
       yield next.value;
+      next = firstIterator.next();
     }
     yield tickedEvent;
   }
-  for (; !next.done; next = firstIterator.next()) yield next.value;
+  while (!next.done) {
+    yield next.value;
+    next = firstIterator.next();
+  }
 }

@@ -8,7 +8,7 @@ const BAR_DURATION_MS = 2400;
 async function startPlayingAlong() {
   const app = await createRecordingFixture();
   app.settings.updateSettings(RECORDED_SETTINGS);
-  await app.record(() => {
+  await app.recordSketch(() => {
     app.playChord([63, 67, 70], 1200, { key: 3, degree: 1 });
     app.playChord([70, 74, 77], 1200, { key: 3, degree: 5 });
   });
@@ -27,7 +27,7 @@ test('takes the recording’s key, scale and tempo', async () => {
 test('ignores a change of key and tempo made after the last note', async () => {
   const app = await createRecordingFixture();
   app.settings.updateSettings(RECORDED_SETTINGS);
-  await app.record(() => {
+  await app.recordSketch(() => {
     app.playNotes([63], 1200);
     app.settings.updateSettings(USER_SETTINGS);
   });
@@ -68,7 +68,7 @@ test('starts a recording made over the loop on one of its bar lines', async () =
   const app = await startPlayingAlong();
   app.clock.advanceByMs(app.beatGrid.getTimeline().originMs - app.clock.getTimeMs());
 
-  await app.record(() => {
+  await app.recordSketch(() => {
     app.clock.advanceByMs(BAR_DURATION_MS + 600);
     app.playNotes([75]);
   });
@@ -76,15 +76,26 @@ test('starts a recording made over the loop on one of its bar lines', async () =
   expect(await app.readNotes()).toEqual([[75, 600, 1100]]);
 });
 
-test('gives back the user’s settings, the strip and the grid when it stops', async () => {
-  const app = await startPlayingAlong();
-  app.clock.advanceByMs(600);
+describe('stopping', () => {
+  let app;
 
-  app.player.closeRecording();
+  beforeEach(async () => {
+    app = await startPlayingAlong();
+    app.clock.advanceByMs(600);
+    app.player.closeRecording();
+  });
 
-  expect(app.settings.getSettings()).toMatchObject(USER_SETTINGS);
-  expect(app.accompaniment.state.chord).toBeNull();
-  expect(app.beatGrid.isActive()).toBe(false);
+  test('restores the user’s key, scale and tempo', () => {
+    expect(app.settings.getSettings()).toMatchObject(USER_SETTINGS);
+  });
+
+  test('clears the chord on the strip', () => {
+    expect(app.accompaniment.state.chord).toBeNull();
+  });
+
+  test('releases the beat grid', () => {
+    expect(app.beatGrid.isActive()).toBe(false);
+  });
 });
 
 test('ends when a jam takes over the key and tempo', async () => {

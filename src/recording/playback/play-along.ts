@@ -16,7 +16,7 @@ export interface PlayAlongDependencies {
 /** Makes the instrument follow a playing sequence's key, tempo, bars and chords. */
 export interface PlayAlong {
   followPosition: (positionMs: number, originMs: number) => void;
-  /** Gives the user's own key, scale and tempo back. */
+  /** Restores the user's own key, scale and tempo. */
   endPlayAlong: () => void;
 }
 

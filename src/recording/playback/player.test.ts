@@ -6,7 +6,7 @@ import { PLAYBACK_CHANNEL } from '../../midi/events';
 
 async function startPlaying(perform: (app: RecordingFixture) => void) {
   const app = await createRecordingFixture();
-  await app.record(() => perform(app));
+  await app.recordSketch(() => perform(app));
   await app.playLatestRecording();
   return app;
 }
@@ -32,12 +32,19 @@ describe('playback', () => {
     ]);
   });
 
-  test('uses the recording’s own sounds, on the playback channel', async () => {
-    const app = await startPlaying((app) => {
-      app.holdNote(60, { program: 12 })();
-      app.holdNote(62, { program: 40 })();
-    });
+  function playTwoSounds(app: RecordingFixture) {
+    app.holdNote(60, { program: 12 })();
+    app.holdNote(62, { program: 40 })();
+  }
+
+  test('loads the recording’s own sounds', async () => {
+    const app = await startPlaying(playTwoSounds);
+
     expect(app.retainedPrograms.get(PLAYBACK_CHANNEL)).toEqual([40, 12]);
+  });
+
+  test('plays the recording’s own sounds, on the playback channel', async () => {
+    const app = await startPlaying(playTwoSounds);
 
     app.clock.advanceByMs(60);
 
@@ -49,9 +56,9 @@ describe('playback', () => {
 
   test('replays modulation and ends with it at 0', async () => {
     const app = await startPlaying((app) => {
-      app.modulate(30);
+      app.setModulation(30);
       app.playNotes([60]);
-      app.modulate(127);
+      app.setModulation(127);
       app.playNotes([62]);
     });
 
@@ -71,25 +78,34 @@ describe('playback', () => {
   test('is not recorded again', async () => {
     const app = await startPlaying((app) => app.playNotes([60, 62]));
 
-    await app.record(() => app.clock.advanceByMs(2000));
+    await app.recordSketch(() => app.clock.advanceByMs(2000));
 
     expect(app.getMessages().at(-1)).toBe('Nothing recorded.');
   });
 
-  test.each([
+  describe.each([
     ['a pause', (app) => app.player.pausePlayback()],
     ['closing', (app) => app.player.closeRecording()],
     ['the background', (app) => app.setAppState('background')],
     ['an audio interruption', (app) => app.interruptAudio()],
-  ])('is silent at once after %s', async (_name, stopPlayback) => {
-    const app = await startPlaying((app) => app.playNotes([60, 62, 64], 300));
-    app.clock.advanceByMs(200);
+  ])('after %s', (_name, stopPlayback) => {
+    let app;
 
-    stopPlayback(app);
-    expect(app.playback.getSoundingNotes()).toEqual([]);
-    app.clock.advanceByMs(2000);
+    beforeEach(async () => {
+      app = await startPlaying(({ playNotes }) => playNotes([60, 62, 64], 300));
+      app.clock.advanceByMs(200);
+      stopPlayback(app);
+    });
 
-    expect(app.playback.getPlayedNotes()).toEqual([60]);
+    test('ends the sounding note at once', () => {
+      expect(app.playback.getSoundingNotes()).toEqual([]);
+    });
+
+    test('starts no further note', () => {
+      app.clock.advanceByMs(2000);
+
+      expect(app.playback.getPlayedNotes()).toEqual([60]);
+    });
   });
 
   test('stops when its recording is deleted', async () => {
@@ -126,8 +142,8 @@ describe('playback', () => {
 
   test('plays only the later of two recordings opened at once', async () => {
     const app = await createRecordingFixture();
-    await app.record(() => app.playNotes([60]));
-    await app.record(() => app.playNotes([72]));
+    await app.recordSketch(() => app.playNotes([60]));
+    await app.recordSketch(() => app.playNotes([72]));
 
     await Promise.all(
       app.library.state.recordings.map(({ id }) =>
@@ -151,7 +167,7 @@ describe('playback', () => {
 
   test('reports a recording that cannot be read', async () => {
     const app = await createRecordingFixture();
-    await app.record(() => app.playNotes([60]));
+    await app.recordSketch(() => app.playNotes([60]));
     app.disk.isUnreadable = true;
 
     await app.playLatestRecording();
@@ -184,7 +200,7 @@ describe('looping', () => {
 
   test('ignores a tempo change made after the last note', async () => {
     const app = await createRecordingFixture();
-    await app.record(() => {
+    await app.recordSketch(() => {
       app.playNotes([60], 1000);
       app.settings.updateSettings({ tempo: 40 });
     });

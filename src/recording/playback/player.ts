@@ -41,8 +41,8 @@ export function createPlayer(dependencies: PlayerDependencies): Player {
   const state = proxy<PlayerState>({ ...CLOSED_PLAYER_STATE });
   let transport: Transport | null = null;
   let playAlong: PlayAlong | null = null;
-  /** Identifies the latest `openRecording` call; an earlier one that finishes later is ignored. */
-  let openRequestCount = 0;
+  /** An `openRecording` call discards its result if this changes while it loads. */
+  let closeCount = 0;
 
   function getPositionMs(): number {
     return transport?.getPositionMs() ?? state.pausedPositionMs;
@@ -83,7 +83,7 @@ export function createPlayer(dependencies: PlayerDependencies): Player {
 
   function closeRecording(): void {
     if (state.status === 'closed') return;
-    openRequestCount += 1;
+    closeCount += 1;
     pauseAt(0);
     Object.assign(state, CLOSED_PLAYER_STATE);
     void soundEngine.retainPrograms(PLAYBACK_CHANNEL, []);
@@ -100,18 +100,18 @@ export function createPlayer(dependencies: PlayerDependencies): Player {
     getPositionMs,
     async openRecording(recordingId, pendingSequence) {
       closeRecording();
-      const requestNumber = openRequestCount;
+      const initialCloseCount = closeCount;
       Object.assign(state, { recordingId, status: 'loading' });
       try {
         const sequence = await pendingSequence;
-        if (requestNumber !== openRequestCount) return;
+        if (initialCloseCount !== closeCount) return;
         await soundEngine.retainPrograms(PLAYBACK_CHANNEL, getUpcomingPrograms(sequence, 0));
-        if (requestNumber !== openRequestCount) return;
+        if (initialCloseCount !== closeCount) return;
         state.sequence = ref(sequence);
         setLooping(false);
         playFrom(sequence, 0);
       } catch (cause) {
-        if (requestNumber !== openRequestCount) return;
+        if (initialCloseCount !== closeCount) return;
         closeRecording();
         notifier.showNotification({
           kind: 'error',

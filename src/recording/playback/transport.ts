@@ -1,15 +1,12 @@
 import type { SoundEngine } from '../../audio/sound-engine';
 import { PLAYBACK_CHANNEL } from '../../midi/events';
 import type { Clock } from '../../timing/clock';
-import { REFILL_INTERVAL_MS } from '../../timing/look-ahead';
+import { REFILL_INTERVAL_MS, START_DELAY_MS } from '../../timing/look-ahead';
 import { findIndexAtTime } from '../find-index-at-time';
 import type { Sequence } from '../sequence';
 import { getLoopDurationMs } from './loop-duration';
 import { createNoteFeeder, type NoteFeeder } from './note-feeder';
 import { getUpcomingPrograms } from './upcoming-programs';
-
-/** Lets the first notes reach the audio clock before they are due, so they keep their spacing. */
-const START_DELAY_MS = 50;
 
 export interface TransportOptions {
   clock: Clock;

@@ -13,7 +13,7 @@ export async function exportSketch(
   { layout = 'singleTrack', name = 'Sketch' }: { layout?: TrackLayout; name?: string } = {},
 ) {
   const app = await createRecordingFixture();
-  await app.record(() => perform(app));
+  await app.recordSketch(() => perform(app));
   await app.library.renameRecording(app.getLatestRecording().id, name);
   const { fileName, data } = await app.exportLatestRecording(layout);
   const filePath = path.join(outputDirectory, fileName);

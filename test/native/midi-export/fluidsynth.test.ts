@@ -1,8 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { readStereoFile, SAMPLE_RATE } from '../audio/phone-core';
 import { exportSketch } from './export-sketch';
 
-const SAMPLE_RATE = 48_000;
 const SOUND_BANK_PATH = require.resolve('generaluser/GeneralUser.sf2');
 const FLUTE_PROGRAM = 73;
 const CANDIDATE_NOTES = Array.from({ length: 13 }, (_, semitones) => 60 + semitones);
@@ -12,8 +11,7 @@ function renderFile(filePath: string): Float32Array {
   const outputPath = `${filePath}.raw`;
   const format = ['-r', String(SAMPLE_RATE), '-T', 'raw', '-O', 'float', '-F', outputPath];
   execFileSync('fluidsynth', ['-niq', '-R0', '-C0', ...format, SOUND_BANK_PATH, filePath]);
-  const frames = new Float32Array(new Uint8Array(readFileSync(outputPath)).buffer);
-  return frames.filter((_sample, index) => index % 2 === 0);
+  return readStereoFile(outputPath).left;
 }
 
 /** Returns the amplitude at `note`'s fundamental over the 200 ms from `startSeconds`. */

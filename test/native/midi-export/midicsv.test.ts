@@ -9,10 +9,10 @@ function readRecords(filePath: string): string[] {
 
 function playInFSharpMinor(app: RecordingFixture) {
   app.settings.updateSettings({ key: 6, scale: 'naturalMinor', tempo: 100, instrumentPreset: 12 });
-  app.modulate(64);
+  app.setModulation(64);
   const releaseChord = app.holdChord([66, 69], { key: 6, scale: 'naturalMinor', quality: 'minor' });
   app.playNotes([73], 600);
-  app.modulate(0);
+  app.setModulation(0);
   app.clock.advanceByMs(600);
   releaseChord();
 }
