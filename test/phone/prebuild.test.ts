@@ -23,10 +23,11 @@ beforeAll(() => {
       recursive: true,
     });
   }
-  const [target, link] = [REPOSITORY_ROOT, projectDirectory].map((root) =>
-    path.join(root, 'node_modules'),
+  symlinkSync(
+    path.join(REPOSITORY_ROOT, 'node_modules'),
+    path.join(projectDirectory, 'node_modules'),
+    'junction',
   );
-  symlinkSync(target, link, 'junction');
   runExpo(['prebuild', '--no-install'], projectDirectory);
 }, PREBUILD_TIMEOUT_MS);
 

@@ -2,7 +2,7 @@ import { chromium } from '@playwright/test';
 import { getBrowserLaunchOptions } from '../../../scripts/browser-launch-options';
 import { createNoteId } from '../../../src/midi/events';
 import type { GraphCommand } from '../../fakes/recording-audio-graph';
-import { BUILD_TIMEOUT_MS, buildPhoneCore, SAMPLE_RATE } from './phone-core';
+import { buildPhoneCore, PHONE_CORE_TIMEOUT_MS, SAMPLE_RATE } from './phone-core';
 import { createPhoneSession } from './phone-session';
 import { getEnvelopeDb, getMeanErrorDb, sliceStereo } from './signal-analysis';
 
@@ -12,7 +12,8 @@ const SLOT_MS = 1600;
 const HELD_MS = 400;
 const COMPARED_MS = 1400;
 
-beforeAll(buildPhoneCore, BUILD_TIMEOUT_MS);
+jest.setTimeout(PHONE_CORE_TIMEOUT_MS);
+beforeAll(buildPhoneCore);
 
 async function renderInChromium(commands: GraphCommand[]) {
   const browser = await chromium.launch(getBrowserLaunchOptions());

@@ -2,7 +2,7 @@ import { convertRatioToCents } from '../../../src/audio/audio-units';
 import { MASTER_GAIN } from '../../../src/audio/mixer';
 import { PROGRAM_COUNT } from '../../../src/audio/sound-bank-format';
 import { renderWithFluidSynth, type ReferenceNote } from './fluidsynth';
-import { BUILD_TIMEOUT_MS, buildPhoneCore, type Stereo } from './phone-core';
+import { buildPhoneCore, PHONE_CORE_TIMEOUT_MS, type Stereo } from './phone-core';
 import { createPhoneSession, diskSoundBank } from './phone-session';
 import {
   findStrongestPartialHz,
@@ -32,13 +32,18 @@ const untrimmedSoundBank = {
   readPreset: async (program) => ({ ...(await diskSoundBank.readPreset(program)), trimDb: 0 }),
 };
 
+jest.setTimeout(PHONE_CORE_TIMEOUT_MS);
+beforeAll(buildPhoneCore);
+
 function createNotes(firstProgram: number): ReferenceNote[] {
   return Array.from({ length: PROGRAMS_PER_RENDERING * NOTES.length }, (_, index) => {
     const startMs = (index + 1) * SLOT_MS;
     return {
       ...NOTES[index % NOTES.length],
       program: firstProgram + Math.floor(index / NOTES.length),
-      ...{ startMs, releaseMs: startMs + HELD_MS, silenceMs: startMs + COMPARED_MS + 50 },
+      startMs,
+      releaseMs: startMs + HELD_MS,
+      silenceMs: startMs + COMPARED_MS + 50,
     };
   });
 }
@@ -74,22 +79,20 @@ function compareNote(actual: Stereo, expected: Stereo) {
   };
 }
 
+function isWithinTolerance({ envelopeErrorDb, spectrumErrorDb }) {
+  return envelopeErrorDb <= 3 && spectrumErrorDb <= 3;
+}
+
 describe('the sampler on the phone core, beside FluidSynth', () => {
   const results: (ReferenceNote & ReturnType<typeof compareNote>)[] = [];
   const getMedianOf = (name) => getMedian(results.map((result) => result[name]));
   const getDeviatingPrograms = () => [
     ...new Set(
-      results
-        .filter(
-          ({ envelopeErrorDb, spectrumErrorDb }) =>
-            !(Math.max(envelopeErrorDb, spectrumErrorDb) <= 3),
-        )
-        .map(({ program }) => program),
+      results.filter((result) => !isWithinTolerance(result)).map(({ program }) => program),
     ),
   ];
 
   beforeAll(async () => {
-    buildPhoneCore();
     for (let program = 0; program < PROGRAM_COUNT; program += PROGRAMS_PER_RENDERING) {
       const notes = createNotes(program);
       const actual = await renderWithSampler(notes);
@@ -105,7 +108,7 @@ describe('the sampler on the phone core, beside FluidSynth', () => {
       `${getMedianOf('spectrumErrorDb').toFixed(2)} dB per third octave.`,
       `Programs over 3 dB: [${getDeviatingPrograms()}]`,
     );
-  }, BUILD_TIMEOUT_MS);
+  });
 
   test('the median pitch error is at most 0.5 cent', () => {
     expect(getMedianOf('pitchErrorCents')).toBeLessThanOrEqual(0.5);

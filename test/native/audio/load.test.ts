@@ -1,6 +1,6 @@
 import { createNoteId } from '../../../src/midi/events';
 import { createSeededRandom } from '../../fakes/seeded-random';
-import { BUILD_TIMEOUT_MS, buildPhoneCore } from './phone-core';
+import { buildPhoneCore, PHONE_CORE_TIMEOUT_MS } from './phone-core';
 import { createPhoneSession } from './phone-session';
 import { getPeak, sliceStereo } from './signal-analysis';
 
@@ -12,7 +12,8 @@ const WOOD_BLOCK = 115;
 /** Between them they have each kind of LFO, a pitch envelope, a delay and an unlooped sample. */
 const VARIED_PROGRAMS = [PIANO, 11, 40, STRINGS, 78, 88, 95, 102, WOOD_BLOCK, 123, 125];
 
-beforeAll(buildPhoneCore, BUILD_TIMEOUT_MS);
+jest.setTimeout(PHONE_CORE_TIMEOUT_MS);
+beforeAll(buildPhoneCore);
 
 /** Plays and cancels notes at random, then leaves time for every tail to end. */
 async function renderDensePlay(durationMs: number) {
@@ -70,14 +71,17 @@ test('a tablet’s 64 voices started within one buffer lose no command', async (
 });
 
 describe('after dense play', () => {
-  test('the output is silent', async () => {
-    const rendering = await renderDensePlay(10_000);
+  let shortRendering;
 
-    expect(getPeak(sliceStereo(rendering, 29_000, 30_000))).toBe(0);
+  beforeAll(async () => {
+    shortRendering = await renderDensePlay(10_000);
   });
 
-  test('the core holds no more nodes than after a short burst', async () => {
-    const shortRendering = await renderDensePlay(10_000);
+  test('the output is silent', () => {
+    expect(getPeak(sliceStereo(shortRendering, 29_000, 30_000))).toBe(0);
+  });
+
+  test('the core holds no more nodes after 30 s than after 10 s', async () => {
     const longRendering = await renderDensePlay(30_000);
 
     expect(longRendering.liveNodeCount).toBeLessThanOrEqual(shortRendering.liveNodeCount);

@@ -1,6 +1,6 @@
 import { convertRatioToCents } from '../../../src/audio/audio-units';
 import { PROGRAM_COUNT } from '../../../src/audio/sound-bank-format';
-import { BUILD_TIMEOUT_MS, buildPhoneCore } from './phone-core';
+import { buildPhoneCore, PHONE_CORE_TIMEOUT_MS } from './phone-core';
 import { createPhoneSession } from './phone-session';
 import {
   findStrongestPartialHz,
@@ -13,7 +13,8 @@ const ORGAN_PROGRAM = 16;
 const SLOT_MS = 800;
 const HELD_MS = 700;
 
-beforeAll(buildPhoneCore, BUILD_TIMEOUT_MS);
+jest.setTimeout(PHONE_CORE_TIMEOUT_MS);
+beforeAll(buildPhoneCore);
 
 async function renderEveryProgram(modulation: number) {
   const session = createPhoneSession();
@@ -71,7 +72,7 @@ test('full modulation moves the level of every sound over at least 3 dB while it
   expect(weakResults).toEqual([]);
 });
 
-test('full modulation swings the pitch of a strip note over about a semitone', async () => {
+test('full modulation varies the pitch of a strip note over about a semitone', async () => {
   const rangeCents = getPitchRangeCents(await renderOrganNote('strip', 127));
 
   expect(rangeCents).toBeGreaterThan(85);

@@ -5,7 +5,8 @@ import path from 'node:path';
 import type { GraphCommand } from '../../fakes/recording-audio-graph';
 
 export const SAMPLE_RATE = 48_000;
-export const BUILD_TIMEOUT_MS = 600_000;
+/** Compiling the core, or rendering every program, takes minutes on a busy machine. */
+export const PHONE_CORE_TIMEOUT_MS = 15 * 60_000;
 
 const BUILD_DIRECTORY = path.resolve(__dirname, '../../../build/audio-replay');
 

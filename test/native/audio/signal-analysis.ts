@@ -10,7 +10,8 @@ const BAND_COUNT = 24;
 const COMPARED_RANGE_DB = 40;
 
 const fft = new Fft(FFT_SIZE);
-const { cos, log, PI } = Math;
+// Reading a global in Jest's sandbox is too slow for a loop over frames.
+const { abs, cos, log, max, PI } = Math;
 
 export const getFrameIndex = (timeMs: number) => Math.round((timeMs * SAMPLE_RATE) / 1000);
 const convertPowerToDb = (power: number) => 10 * Math.log10(power + 1e-20);
@@ -26,7 +27,7 @@ export function sliceStereo({ left, right }: Stereo, startMs: number, endMs: num
 export function getPeak({ left, right }: Stereo) {
   let peak = 0;
   for (const channel of [left, right]) {
-    for (const frame of channel) peak = frame > peak ? frame : -frame > peak ? -frame : peak;
+    for (const frame of channel) peak = max(peak, abs(frame));
   }
   return peak;
 }

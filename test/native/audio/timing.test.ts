@@ -4,13 +4,14 @@ import { createChordQualityStore } from '../../../src/settings/chord-quality-sto
 import { createSettingsStore } from '../../../src/settings/settings-store';
 import { createBeatGrid } from '../../../src/timing/beat-grid';
 import { createPulseSoundBank } from '../../fakes/fake-audio-bank';
-import { BUILD_TIMEOUT_MS, buildPhoneCore, SAMPLE_RATE } from './phone-core';
+import { buildPhoneCore, PHONE_CORE_TIMEOUT_MS, SAMPLE_RATE } from './phone-core';
 import { createPhoneSession } from './phone-session';
 import { findOnsetFrames, getFrameIndex, getPeak, sliceStereo } from './signal-analysis';
 
 const INPUT_ID = 'finger';
 
-beforeAll(buildPhoneCore, BUILD_TIMEOUT_MS);
+jest.setTimeout(PHONE_CORE_TIMEOUT_MS);
+beforeAll(buildPhoneCore);
 
 async function createInstrumentSession(settingChanges, sessionOptions) {
   const session = createPhoneSession(sessionOptions);
@@ -114,7 +115,7 @@ test.each([5, 30, 60])(
   },
 );
 
-test('a cancelled piano arpeggio only dies away', async () => {
+test('a cancelled piano arpeggio decays to silence without a new attack', async () => {
   const session = await createInstrumentSession({ arpOn: true, arpRate: '1/16' }, {});
   session.advanceToMs(100);
   session.pressPad(1);

@@ -55,7 +55,7 @@ if(CMAKE_SYSTEM_PROCESSOR STREQUAL "x86_64")
 elseif(CMAKE_SYSTEM_PROCESSOR MATCHES "aarch64|arm64")
   target_compile_definitions(replay-audio-trace PRIVATE HAVE_ARM_NEON_INTRINSICS=1)
 endif()
-# It uses uintptr_t without the header, which only libc++ forgives.
+# VectorMath.cpp uses uintptr_t without including stdint.h, which compiles only with libc++.
 set_source_files_properties("${LIBRARY_DIRECTORY}/audioapi/dsp/VectorMath.cpp"
   PROPERTIES COMPILE_OPTIONS "-include;stdint.h")
 target_compile_options(replay-audio-trace PRIVATE -ffunction-sections -fdata-sections)

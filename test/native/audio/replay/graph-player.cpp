@@ -10,7 +10,9 @@
 #include <audioapi/types/NodeOptions.h>
 
 #include <algorithm>
+#include <chrono>
 #include <stdexcept>
+#include <thread>
 
 using namespace audioapi;
 
@@ -121,12 +123,12 @@ void GraphPlayer::applyConnection(const Command &command) {
     return node->disconnect();
 
   const std::string &destinationId = command.values.at(0);
-  const auto apply = [&](const auto &destination) {
+  const auto updateConnection = [&](const auto &destination) {
     command.name == "connect" ? node->connect(destination)
                               : node->disconnect(destination);
   };
-  isParameterId(destinationId) ? apply(getParameter(destinationId))
-                               : apply(nodes_.at(destinationId));
+  isParameterId(destinationId) ? updateConnection(getParameter(destinationId))
+                               : updateConnection(nodes_.at(destinationId));
 }
 
 void GraphPlayer::applyAutomation(const Command &command) {
@@ -137,14 +139,14 @@ void GraphPlayer::applyAutomation(const Command &command) {
   const float value = getNumber(command, 0);
 
   if (command.name == "setValue") {
-    enqueue([=] { parameter->setValueAtTime(value, time); });
+    enqueueChange([=] { parameter->setValueAtTime(value, time); });
   } else if (command.name == "linearRamp") {
-    enqueue([=] { parameter->linearRampToValueAtTime(value, time); });
+    enqueueChange([=] { parameter->linearRampToValueAtTime(value, time); });
   } else if (command.name == "setTarget") {
     const double timeConstant = getNumber(command, 2);
-    enqueue([=] { parameter->setTargetAtTime(value, time, timeConstant); });
+    enqueueChange([=] { parameter->setTargetAtTime(value, time, timeConstant); });
   } else if (command.name == "cancelAndHold") {
-    enqueue([=] { parameter->cancelAndHoldAtTime(time); });
+    enqueueChange([=] { parameter->cancelAndHoldAtTime(time); });
   } else {
     throw std::invalid_argument("unknown automation command " + command.name);
   }
@@ -160,18 +162,18 @@ void GraphPlayer::applySourceCommand(const Command &command) {
         std::make_shared<AudioBuffer>(*buffers_.at(command.values.at(0)));
     const auto block = std::make_shared<DSPAudioBuffer>(
         RENDER_QUANTUM_SIZE, 1, context_->getSampleRate());
-    enqueue([=] { source->setBuffer(buffer, block); });
+    enqueueChange([=] { source->setBuffer(buffer, block); });
   } else if (command.name == "setLoop") {
-    enqueue([=] { source->setLoop(value != 0); });
+    enqueueChange([=] { source->setLoop(value != 0); });
   } else if (command.name == "setLoopStart") {
-    enqueue([=] { source->setLoopStart(value); });
+    enqueueChange([=] { source->setLoopStart(value); });
   } else if (command.name == "setLoopEnd") {
-    enqueue([=] { source->setLoopEnd(value); });
+    enqueueChange([=] { source->setLoopEnd(value); });
   } else if (command.name == "start") {
     const double offset = getNumber(command, 1);
-    enqueue([=] { source->start(value, offset, -1); });
+    enqueueChange([=] { source->start(value, offset, -1); });
   } else if (command.name == "stop") {
-    enqueue([=] { source->stop(value); });
+    enqueueChange([=] { source->stop(value); });
   } else {
     throw std::invalid_argument("unknown source command " + command.name);
   }
@@ -183,7 +185,7 @@ void GraphPlayer::applyCurve(const Command &command) {
   const size_t offset = getNumber(command, 0);
   const size_t length = getNumber(command, 1);
   const auto curve = std::make_shared<AudioArray>(&frames_.at(offset), length);
-  enqueue([=] { waveShaper->setCurve(curve); });
+  enqueueChange([=] { waveShaper->setCurve(curve); });
 }
 
 void GraphPlayer::addNode(const std::string &id, const Node &node,
@@ -195,8 +197,8 @@ void GraphPlayer::addNode(const std::string &id, const Node &node,
   const double time = context_->getCurrentTime();
   for (const Parameter &parameter : parameters) {
     const float value = parameter->getValue();
-    enqueue([=] { parameter->setValue(value); });
-    enqueue([=] { parameter->setValueAtTime(value, time); });
+    enqueueChange([=] { parameter->setValue(value); });
+    enqueueChange([=] { parameter->setValueAtTime(value, time); });
   }
 }
 
@@ -215,7 +217,7 @@ GraphPlayer::getParameter(const std::string &parameterId) const {
   return dynamic_cast<AudioBufferSourceNode &>(*node).getDetuneParam();
 }
 
-void GraphPlayer::enqueue(std::function<void()> change) {
+void GraphPlayer::enqueueChange(std::function<void()> change) {
   const bool isQueued = context_->scheduleAudioEvent(
       [change = std::move(change)](BaseAudioContext &) { change(); });
   if (!isQueued)
@@ -232,7 +234,26 @@ const DSPAudioBuffer &GraphPlayer::renderBlock() {
   return *output_;
 }
 
-void GraphPlayer::forgetDestroyedNodes() {
+// The core destroys nodes in order on its own thread, so once the sentinel has
+// expired, so has every node that was queued before it.
+void GraphPlayer::flushDestructionQueue() {
+  const std::weak_ptr<GainNode> sentinel = context_->createGain(GainOptions{});
+  while (!sentinel.expired()) {
+    renderBlock();
+    std::this_thread::sleep_for(std::chrono::milliseconds(5));
+  }
+}
+
+// A node holds the nodes that it outputs to, so a chain takes several flushes.
+void GraphPlayer::destroyUnusedNodes() {
+  size_t previousNodeCount;
+  do {
+    previousNodeCount = countLiveNodes();
+    flushDestructionQueue();
+  } while (countLiveNodes() < previousNodeCount);
+}
+
+void GraphPlayer::eraseExpiredNodes() {
   std::erase_if(createdNodes_, [](const auto &node) { return node.expired(); });
   createdNodes_.shrink_to_fit();
 }

@@ -34,8 +34,10 @@ public:
   void releaseHandle(const std::string &id);
   const audioapi::DSPAudioBuffer &renderBlock();
 
+  /** Renders until the core has destroyed every node that it can. */
+  void destroyUnusedNodes();
   /** The weak pointer that tracks a node keeps its storage allocated. */
-  void forgetDestroyedNodes();
+  void eraseExpiredNodes();
   size_t getBufferByteCount() const;
   size_t countLiveNodes() const;
   size_t getDroppedCommandCount() const { return droppedCommandCount_; }
@@ -53,7 +55,8 @@ private:
   void addNode(const std::string &id, const Node &node,
                const std::vector<Parameter> &parameters);
   Parameter getParameter(const std::string &parameterId) const;
-  void enqueue(std::function<void()> change);
+  void enqueueChange(std::function<void()> change);
+  void flushDestructionQueue();
 
   std::shared_ptr<audioapi::BaseAudioContext> context_;
   std::shared_ptr<audioapi::DSPAudioBuffer> output_;

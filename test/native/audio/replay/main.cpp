@@ -8,14 +8,12 @@
 
 #include <audioapi/core/utils/Constants.h>
 
-#include <chrono>
 #include <ctime>
 #include <filesystem>
 #include <fstream>
 #include <iostream>
 #include <malloc.h>
 #include <sstream>
-#include <thread>
 
 #include "graph-player.h"
 
@@ -55,18 +53,10 @@ void writeBlock(const audioapi::DSPAudioBuffer &block, std::ofstream &output) {
   output.write(reinterpret_cast<const char *>(frames), sizeof(frames));
 }
 
-/** The library frees nodes on its own thread, one link of a chain per block. */
-void waitForDestruction(GraphPlayer &player) {
-  for (int blockIndex = 0; blockIndex < 10; blockIndex++) {
-    player.renderBlock();
-    std::this_thread::sleep_for(std::chrono::milliseconds(5));
-  }
-}
-
 /** Leaves out the cached samples, which have a limit of their own. */
 size_t measureHeapBytes(GraphPlayer &player) {
-  waitForDestruction(player);
-  player.forgetDestroyedNodes();
+  player.destroyUnusedNodes();
+  player.eraseExpiredNodes();
   const auto heap = mallinfo2();
   return heap.uordblks + heap.hblkhd - player.getBufferByteCount();
 }
@@ -104,7 +94,7 @@ int main(int argumentCount, char **arguments) {
     }
   }
 
-  waitForDestruction(player);
+  player.destroyUnusedNodes();
   std::cout << "{\"renderCpuSeconds\":" << renderCpuSeconds
             << ",\"liveNodeCount\":" << player.countLiveNodes()
             << ",\"droppedCommandCount\":" << player.getDroppedCommandCount()
