@@ -8,7 +8,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatSpokenText } from '../theory/note-names';
 import { colors, LARGE_FONT_SCALE, radii, spacing } from './tokens';
@@ -24,7 +24,12 @@ interface ModalFrameProps {
   children: ReactNode;
 }
 
-const FADE_IN = FadeIn.duration(140);
+// Not an `entering` animation: in a browser that hides the view until a later frame, and a hidden
+// field cannot take the focus.
+const FADE_IN: CSSAnimationProperties = {
+  animationName: { from: { opacity: 0 } },
+  animationDuration: 140,
+};
 
 /** The scrim and card of `Dialog` and `Menu`. It holds the focus, and scrolls above the keyboard. */
 export function ModalFrame({
@@ -54,7 +59,7 @@ export function ModalFrame({
       aria-label={formatSpokenText(accessibilityLabel)}
       onRequestClose={onRequestClose}
     >
-      <Animated.View entering={FADE_IN} style={styles.scrim}>
+      <Animated.View style={[styles.scrim, FADE_IN]}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
