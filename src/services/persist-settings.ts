@@ -81,6 +81,8 @@ export async function persistSettings({
       chordQualities.restorePadStates([...storedPadStates, ...unsavedPads]);
     });
   } catch (cause) {
+    // This may be a returning user, whose recording the tour would discard as a draft.
+    settings.restoreSettings({ tourCompleted: true, ...unsavedSettings });
     reportFailure(
       'Your saved settings and recordings couldn’t be opened.',
       'Nothing was deleted, and you can still play.',

@@ -42,6 +42,24 @@ test('a recording that starts while the database opens continues', async () => {
   expect(app.recordings.recorder.state.isRecording).toBe(true);
 });
 
+test('a recording is saved when the database opens only at the second attempt', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const { database } = await createServicesFixture();
+  const app = await launchServices({
+    openDatabase: jest
+      .fn()
+      .mockRejectedValueOnce(new Error('SQLITE_BUSY'))
+      .mockResolvedValue(database),
+  });
+  await flushPromises();
+  app.recordings.recorder.toggleRecording();
+  app.playCell(0, 500);
+
+  await app.recordings.recorder.stopRecording();
+
+  expect(getRecordingNames(app)).toEqual(['Sketch 1']);
+});
+
 test('replaying and skipping the tour in mid-recording keeps the recording', async () => {
   const app = await createServicesFixture();
   app.recordings.recorder.toggleRecording();
