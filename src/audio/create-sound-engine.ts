@@ -38,12 +38,12 @@ export function createSoundEngine(dependencies: SoundEngineDependencies): SoundE
   const presets = createPresetCache({
     reader: platform.soundBank,
     state,
-    reportFailure(error) {
-      console.warn('Reading the sound bank failed', error);
+    reportFailure(cause) {
       notifier.showNotification({
         kind: 'error',
         message: 'The instrument sounds couldn’t be loaded.',
         detail: 'You can keep playing with a simple tone.',
+        cause,
       });
     },
   });
@@ -58,14 +58,14 @@ export function createSoundEngine(dependencies: SoundEngineDependencies): SoundE
     waitingNotes.flushTo(sampler);
   }
 
-  function reportOutputError(error: unknown): void {
+  function reportOutputError(cause: unknown): void {
     if (hasReportedOutputError) return;
     hasReportedOutputError = true;
-    console.warn('The audio output failed', error);
     notifier.showNotification({
       kind: 'error',
       message: 'The sound couldn’t start.',
       detail: 'End any call, then play a note to try again.',
+      cause,
     });
   }
 
@@ -137,6 +137,7 @@ export function createSoundEngine(dependencies: SoundEngineDependencies): SoundE
     setLatencyMode(nextLatencyMode) {
       if (nextLatencyMode === latencyMode) return;
       latencyMode = nextLatencyMode;
+      interruptions.emit();
       sampler?.dispose();
       sampler = null;
       output.replaceContext(latencyMode);

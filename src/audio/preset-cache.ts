@@ -75,8 +75,8 @@ export function createPresetCache({
     } catch (error) {
       Object.assign(entry, { status: 'failed', preset: null, buffers: [] });
       if (!state.hasBankFailed) reportFailure(error);
+      state.hasBankFailed = true;
     }
-    state.hasBankFailed = getPrograms('failed').length > 0;
     state.loadingPrograms = getPrograms('loading');
   }
 
@@ -119,6 +119,8 @@ export function createPresetCache({
     async retainPrograms(channel, programs) {
       programsByChannel.set(channel, programs);
       await Promise.all(programs.map(loadProgram));
+      const isLoaded = (program: number): boolean => entries.get(program)?.status === 'loaded';
+      if (getRetainedPrograms().every(isLoaded)) state.hasBankFailed = false;
     },
     setGraph(graph) {
       if (graph.context.sampleRate === sampleRate) return;

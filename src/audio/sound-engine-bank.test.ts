@@ -11,9 +11,6 @@ async function createFailedBankFixture() {
 }
 
 describe('the sound bank', () => {
-  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
-  afterEach(() => jest.restoreAllMocks());
-
   test('a note is a tone while its program loads, and sampled afterwards', async () => {
     const { platform, holdNote, advanceByMs } = await createRunningEngineFixture();
     platform.setBankDelayMs(300);
@@ -59,6 +56,15 @@ describe('the sound bank', () => {
     const { engine } = await createFailedBankFixture();
 
     expect(engine.state.hasBankFailed).toBe(true);
+  });
+
+  test('replacing a failed program with one that loads clears hasBankFailed', async () => {
+    const { platform, engine } = await createFailedBankFixture();
+
+    platform.setBankFailing(false);
+    await engine.retainPrograms(0, [40]);
+
+    expect(engine.state.hasBankFailed).toBe(false);
   });
 
   test('retaining a failed program reads it again', async () => {

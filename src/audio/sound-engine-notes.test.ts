@@ -23,12 +23,12 @@ describe('live notes', () => {
   });
 
   test('modulation reaches only the strip notes of its channel', async () => {
-    const { platform, holdNote, modulate } = await createRunningEngineFixture();
+    const { platform, holdNote, setModulation } = await createRunningEngineFixture();
     holdNote(60);
     holdNote(62, { part: 'chord' });
     holdNote(64, { channel: 1 });
 
-    modulate(0, 90);
+    setModulation(0, 90);
 
     expect(platform.getSoundingNotes().map(({ modulation }) => modulation)).toEqual([90, null, 0]);
   });

@@ -1,8 +1,8 @@
 import {
   createEngineFixture,
   createRunningEngineFixture,
-  flushPromises,
 } from '../../test/fakes/audio-engine-fixture';
+import { flushPromises } from '../../test/fakes/flush-promises';
 import { createNoteId } from '../midi/events';
 
 describe('while the output is starting', () => {
@@ -14,9 +14,9 @@ describe('while the output is starting', () => {
   }
 
   test('a held note starts when it runs, with its modulation', async () => {
-    const { platform, holdNote, modulate, advanceByMs } = createStartingFixture();
+    const { platform, holdNote, setModulation, advanceByMs } = createStartingFixture();
 
-    modulate(0, 127);
+    setModulation(0, 127);
     holdNote(60);
     await advanceByMs(200);
 

@@ -34,6 +34,6 @@ export interface SoundEngine extends NoteOutput {
   resumeOutput: () => void;
   /** Silences and stops the output, on entering the background. */
   suspendOutput: () => void;
-  /** Notifies when the system takes the output away: a call, or a route change. */
+  /** Notifies when every note is silenced by a call, a route change or a latency change. */
   subscribeToInterruptions: Subscribe<void>;
 }

@@ -2,8 +2,7 @@ import { createSoundEngine } from '../../src/audio/create-sound-engine';
 import { createNoteId } from '../../src/midi/events';
 import { createFakeAudioPlatform } from './fake-audio-platform';
 import { createFakeClock } from './fake-clock';
-
-export const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
+import { flushPromises } from './flush-promises';
 
 export function createEngineFixture() {
   const clock = createFakeClock(1000);
@@ -12,12 +11,20 @@ export function createEngineFixture() {
   const notifier = { showNotification: (notification) => notifications.push(notification) };
   const engine = createSoundEngine({ platform, clock, notifier, latencyMode: 'low' });
   const createAttack = (note, overrides) => ({
-    ...{ noteId: createNoteId(), channel: 0, part: 'strip', note, velocity: 100, program: 0 },
+    noteId: createNoteId(),
+    channel: 0,
+    part: 'strip',
+    note,
+    velocity: 100,
+    program: 0,
     ...overrides,
   });
 
   return {
-    ...{ clock, platform, engine, notifications },
+    clock,
+    platform,
+    engine,
+    notifications,
     /** Returns the function that releases the note. */
     holdNote(note, overrides = {}) {
       const attack = createAttack(note, overrides);
@@ -31,7 +38,7 @@ export function createEngineFixture() {
     },
     scheduleClick: (startTimeMs, isAccented = false) =>
       engine.scheduleClick({ noteId: createNoteId(), startTimeMs, isAccented, volume: 0.7 }),
-    modulate: (channel, value) =>
+    setModulation: (channel, value) =>
       engine.sendEvent({ type: 'modulation', timeMs: clock.getTimeMs(), channel, value }),
     async advanceByMs(durationMs) {
       clock.advanceByMs(durationMs);

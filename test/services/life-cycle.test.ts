@@ -4,6 +4,7 @@ import { createServicesFixture, type ServicesFixture } from './services-fixture'
 const SUSPENSIONS: [string, (app: ServicesFixture) => void][] = [
   ['an audio interruption', (app) => app.audio.interruptOutput()],
   ['backgrounding', (app) => app.setAppState('background')],
+  ['a change of latency', (app) => app.settings.updateSettings({ latencyMode: 'normal' })],
 ];
 
 async function startProgressionLoop() {
