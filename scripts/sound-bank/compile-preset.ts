@@ -83,7 +83,7 @@ function getSpanEnds(ranges: GenericRange[], minimum: number): number[] {
     .sort((first, second) => first - second);
 }
 
-/** A note outside the preset's range borrows the nearest zones, so that no touch is silent. */
+/** A note outside the preset's range uses the nearest zones, so that no touch is silent. */
 function getNearestVoices(preset: BasicPreset, note: number, velocity: number): SoundFontVoice[] {
   for (let distance = 0; distance <= MAX_MIDI_VALUE; distance++) {
     for (const nearbyNote of [note - distance, note + distance]) {

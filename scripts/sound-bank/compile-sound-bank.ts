@@ -3,10 +3,10 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { REPOSITORY_ROOT } from '../repository-root';
 import { compilePresets } from './compile-presets';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'generated/sound-bank');
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'generated/sound-bank');
 const INPUT_HASH_PATH = path.join(OUTPUT_DIRECTORY, 'input-hash.txt');
 const SOUND_FONT_PATH = require.resolve('generaluser/GeneralUser.sf2');
 
@@ -14,7 +14,8 @@ function computeInputHash(): string {
   const inputPaths = [
     SOUND_FONT_PATH,
     require.resolve('spessasynth_core'),
-    path.join(ROOT_DIRECTORY, 'src/audio/sound-bank-format.ts'),
+    path.join(REPOSITORY_ROOT, 'src/audio/sound-bank-format.ts'),
+    path.join(REPOSITORY_ROOT, 'src/midi/events.ts'),
     ...readdirSync(__dirname).map((fileName) => path.join(__dirname, fileName)),
   ];
   const hash = createHash('sha256');
