@@ -2,8 +2,10 @@ import '@expo/metro-runtime';
 import { createWindowPlatform } from '../desktop/window/create-window-platform';
 import { startApp } from '../src/entry/start-app';
 import { openSqliteDatabase } from '../src/platform/open-sqlite-database';
+import { isTabletSize } from '../src/screens/play/layout/play-layout';
 import type { Platform } from '../src/services/platform';
 import { createSystemClock } from '../src/timing/clock';
+import { DESKTOP_MESSAGES } from './desktop-messages';
 import { DEFAULT_SCENARIO, SCENARIOS } from './scenarios/all-scenarios';
 import type { Scenario } from './scenarios/scenario';
 import { simulateFontScale } from './simulate-font-scale';
@@ -13,24 +15,31 @@ const query = new URLSearchParams(location.search);
 const scenarioName = query.get('scenario');
 const hasLongNames = query.get('names') === 'long';
 
-async function runScenario({ overridePlatform, runSteps }: Scenario): Promise<void> {
+async function runScenario({
+  overridePlatform,
+  desktopMessage,
+  runSteps,
+}: Scenario): Promise<void> {
   const clock = createSystemClock();
   const network = createSimulatedNetwork(clock, hasLongNames);
-  const phone: Platform = {
+  const device: Platform = {
     ...createWindowPlatform(clock, network.appDevice),
     // A named scenario starts from a fresh install and leaves the stored data alone.
     openDatabase: () => openSqliteDatabase(scenarioName ? ':memory:' : undefined),
     keyboard: null,
     playHapticTick: () => {},
-    canHostJam: false,
+    canHostJam: isTabletSize({ width: innerWidth, height: innerHeight }),
   };
   simulateFontScale();
-  const services = startApp({ ...phone, ...overridePlatform?.(phone) });
+  const services = startApp(
+    { ...device, ...overridePlatform?.(device) },
+    desktopMessage && DESKTOP_MESSAGES[desktopMessage],
+  );
 
   await services.settingsRestored;
   if (scenarioName) services.settings.updateSettings({ tourCompleted: true });
   if (hasLongNames) {
-    services.connections.renameDevice('Maximiliana Wolfeschlegelstein');
+    services.connections.renameDevice('Glockenspiel in the music room');
     services.connections.host.renameSession('Year 5 music on Wednesday, 4B');
   }
   await runSteps?.({ ...network, services });

@@ -12,7 +12,7 @@ const LINK_DELAYS_MS = [6, 12, 48, 9, 18, 95, 4, 22];
 const REJOIN_DELAY_MS = 1000;
 
 const GUESTS = [
-  { name: 'Blue Fox', longName: 'Maximiliana Wolfeschlegelstein', instrumentPreset: 24 },
+  { name: 'Blue Fox', longName: 'Blue Fox, multiinstrumentalist', instrumentPreset: 24 },
   { name: 'Orange Owl', longName: 'WWWWWWWWWWWWWWWWWWWWWWWWWWWWWW', instrumentPreset: 33 },
   { name: 'Violet Whale', longName: 'The tablet by the back windows', instrumentPreset: 89 },
   { name: 'Green Gecko', longName: 'Планшет музыкального класса 12', instrumentPreset: 12 },

@@ -1,4 +1,6 @@
+import { DESKTOP_SCENARIOS } from './desktop-scenarios';
 import { DEVICE_SCENARIOS } from './device-scenarios';
+import { ERROR_SCENARIOS } from './error-scenarios';
 import { HOST_SCENARIOS } from './host-scenarios';
 import { JOIN_SCENARIOS } from './join-scenarios';
 import { MIDI_SCENARIOS } from './midi-scenarios';
@@ -13,7 +15,12 @@ export const CONNECTION_SCENARIOS: Record<string, Scenario> = {
 };
 
 /** By the value of the `scenario` query parameter. This module also loads in Node. */
-export const SCENARIOS: Record<string, Scenario> = { ...DEVICE_SCENARIOS, ...CONNECTION_SCENARIOS };
+export const SCENARIOS: Record<string, Scenario> = {
+  ...DEVICE_SCENARIOS,
+  ...DESKTOP_SCENARIOS,
+  ...ERROR_SCENARIOS,
+  ...CONNECTION_SCENARIOS,
+};
 
 /** Runs when the URL names none: the stored data, with a jam and a computer to connect to. */
 export const DEFAULT_SCENARIO: Scenario = {

@@ -1,6 +1,5 @@
-import { createWindowKeyboard } from '../../desktop/window/window-keyboard';
 import type { Database } from '../../src/storage/database';
-import { createSampleTake, openSampleDatabase } from './sample-recordings';
+import { createSampleTake, openSampleDatabase, waitForLibrary } from './sample-recordings';
 import { waitUntil, type Scenario } from './scenario';
 
 const LONG_RECORDING_NAMES = [
@@ -20,8 +19,7 @@ function createRecordingsScenario(recordingCount: number, names: string[]): Scen
     overridePlatform: (platform) => ({
       openDatabase: () => openSampleDatabase(platform, recordingCount, names),
     }),
-    runSteps: ({ services }) =>
-      waitUntil(() => services.recordings.library.state.status === 'ready'),
+    runSteps: waitForLibrary,
   };
 }
 
@@ -39,17 +37,17 @@ function createDiskFullScenario(): Scenario {
     overridePlatform: (platform) => ({
       openDatabase: () => openSampleDatabase(platform, 2).then(failWrites),
     }),
-    async runSteps({ services }) {
-      await waitUntil(() => services.recordings.library.state.status === 'ready');
+    async runSteps(simulation) {
+      const { recordings, platform } = simulation.services;
+      await waitForLibrary(simulation);
       isDiskFull = true;
-      await services.recordings.library.saveTake(createSampleTake(services.platform, 0));
+      await recordings.library.saveTake(createSampleTake(platform, 0));
     },
   };
 }
 
 export const DEVICE_SCENARIOS: Record<string, Scenario> = {
   play: { path: '/' },
-  keyboard: { path: '/', overridePlatform: () => ({ keyboard: createWindowKeyboard() }) },
   'first-launch': {
     path: '/',
     runSteps: async ({ services }) => services.settings.updateSettings({ tourCompleted: false }),

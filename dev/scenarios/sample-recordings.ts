@@ -8,6 +8,7 @@ import { createStorage } from '../../src/storage/storage';
 import { buildChord } from '../../src/theory/chords';
 import { MAJOR_SCALE_STEPS } from '../../src/theory/scales';
 import { createSeededRandom } from '../../test/fakes/seeded-random';
+import { waitUntil, type Simulation } from './scenario';
 
 const BAR_DURATION_MS = 2000;
 const STEP_DURATION_MS = 250;
@@ -87,4 +88,8 @@ export async function openSampleDatabase(
     if (name) await library.renameRecording(take.id, name);
   }
   return database;
+}
+
+export function waitForLibrary({ services }: Simulation): Promise<void> {
+  return waitUntil(() => services.recordings.library.state.status === 'ready');
 }

@@ -6,11 +6,15 @@ export interface Simulation extends SimulatedNetwork {
   services: Services;
 }
 
+export type DesktopMessage = 'secondWindow' | 'stoppedProcess';
+
 export interface Scenario {
   /** The route that shows the state. */
   path: string;
-  /** Returns the parts of the simulated phone to replace, before the app starts. */
+  /** Returns the parts of the simulated device to replace, before the app starts. */
   overridePlatform?: (platform: Platform) => Partial<Platform>;
+  /** A message of the desktop window, drawn above the app. */
+  desktopMessage?: DesktopMessage;
   /** Runs once the settings are restored, and resolves when the state is reached. */
   runSteps?: (simulation: Simulation) => Promise<void>;
 }

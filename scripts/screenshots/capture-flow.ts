@@ -4,7 +4,6 @@ import type { SimulatedApp } from '../../test/e2e/simulated-app';
 import { REPOSITORY_ROOT } from '../repository-root';
 import {
   applyDisplay,
-  DISPLAYS,
   formatDisplayName,
   LANDSCAPE_PHONE,
   shrinkTextsToFit,
@@ -16,25 +15,27 @@ import { ANIMATION_DURATION_MS, createDriver, type Flow, type ScreenState } from
 const PAINT_DURATION_MS = 150;
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'screenshots');
 
-/** Saves each picture of `flow` whose name matches `namePattern`. */
+/** Saves each picture of `flow` on `displays` whose name matches `namePattern`. */
 export async function captureFlow(
   browser: Browser,
   app: SimulatedApp,
   { scenario, hasLongNames, states }: Flow,
+  displays: Display[],
   namePattern: RegExp,
 ): Promise<void> {
   const getDisplays = (state: ScreenState): Display[] =>
-    DISPLAYS.filter((display) => namePattern.test(formatPictureName(state, display)));
+    displays.filter((display) => namePattern.test(formatPictureName(state, display)));
   const lastStateIndex = states.findLastIndex((state) => getDisplays(state).length > 0);
   if (lastStateIndex === -1) return;
 
-  const page = await browser.newPage({ hasTouch: true, viewport: LANDSCAPE_PHONE });
+  const page = await browser.newPage({ hasTouch: true, viewport: displays[0] });
   const session = await page.context().newCDPSession(page);
   const driver = await createDriver(page);
   await app.openScenario(page, scenario, { hasLongNames });
 
   async function showDisplay(display: Display): Promise<void> {
     await applyDisplay(page, session, display);
+    await waitForOpenSheet(page);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
   }
 
@@ -56,6 +57,11 @@ export async function captureFlow(
     }
   }
   await page.close();
+}
+
+/** A sheet's first render is deferred, so on a busy machine it comes long after its route. */
+async function waitForOpenSheet(page: Page): Promise<void> {
+  if (new URL(page.url()).pathname !== '/') await page.getByTestId('close-button').waitFor();
 }
 
 function formatPictureName(state: ScreenState, display: Display): string {

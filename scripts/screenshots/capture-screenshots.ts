@@ -5,6 +5,7 @@ import { getBrowserLaunchOptions } from '../browser-launch-options';
 import { runCommand } from '../run-command';
 import { captureFlow } from './capture-flow';
 import { captureReadmePicture } from './capture-readme-picture';
+import { DISPLAY_GROUPS } from './displays';
 import { PLAY_FLOWS } from './play-flows';
 import { SHEET_FLOWS } from './sheet-flows';
 
@@ -22,7 +23,9 @@ runCommand(async () => {
     await captureReadmePicture(browser, app);
   } else {
     for (const flow of [...PLAY_FLOWS, ...SHEET_FLOWS]) {
-      await captureFlow(browser, app, flow, namePattern);
+      for (const displays of DISPLAY_GROUPS) {
+        await captureFlow(browser, app, flow, displays, namePattern);
+      }
     }
   }
   await browser.close();

@@ -16,15 +16,21 @@ export const LANDSCAPE_PHONE: Display = {
   fontScale: 1,
 };
 
-const DEVICES: Display[] = [
+const PHONES: Display[] = [
   { width: 320, height: 568, insets: { ...NO_INSETS, top: 20 }, fontScale: 1 },
   { width: 390, height: 844, insets: { ...NO_INSETS, top: 47, bottom: 34 }, fontScale: 1 },
   { width: 667, height: 375, insets: NO_INSETS, fontScale: 1 },
   LANDSCAPE_PHONE,
+];
+
+const TABLETS: Display[] = [
   { width: 1180, height: 820, insets: { ...NO_INSETS, top: 24, bottom: 20 }, fontScale: 1 },
 ];
 
-export const DISPLAYS = DEVICES.flatMap((device) => [device, { ...device, fontScale: 2 }]);
+/** Each group needs its own page load, because the app learns at launch whether it is on a tablet. */
+export const DISPLAY_GROUPS: Display[][] = [PHONES, TABLETS].map((displays) =>
+  displays.flatMap((display) => [display, { ...display, fontScale: 2 }]),
+);
 
 export function formatDisplayName({ width, height, fontScale }: Display): string {
   return `${width}x${height}_${fontScale > 1 ? 'large' : 'normal'}`;
