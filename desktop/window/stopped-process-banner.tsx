@@ -2,8 +2,8 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Subscribe } from '../../src/base/emitter';
-import { Text } from '../../src/ui/text';
-import { colors, radii, spacing } from '../../src/ui/tokens';
+import { MessageCard } from '../../src/ui/message-card';
+import { colors } from '../../src/ui/tokens';
 
 /** Stays on screen while the Node process is gone. Pointers pass through it. */
 export function StoppedProcessBanner({
@@ -17,16 +17,13 @@ export function StoppedProcessBanner({
 
   return (
     <View style={styles.frame}>
-      <View testID="stopped-process-message" role="alert" style={styles.banner}>
-        <Unplug aria-hidden size={22} color={colors.warning} style={styles.icon} />
-        <View style={styles.texts}>
-          <Text variant="label">The app’s background process has stopped.</Text>
-          <Text variant="caption">
-            You can still play and record. For connections and other sounds, close this window and
-            start the app again.
-          </Text>
-        </View>
-      </View>
+      <MessageCard
+        testID="stopped-process-message"
+        icon={Unplug}
+        iconColor={colors.warning}
+        message="The app’s background process has stopped."
+        detail="You can still play and record. For connections and other sounds, close this window and start the app again."
+      />
     </View>
   );
 }
@@ -34,23 +31,11 @@ export function StoppedProcessBanner({
 const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
-    top: 64,
+    // On the blank part of the strip, above the toasts and away from a side sheet.
+    bottom: '31%',
     left: 0,
     right: 0,
-    alignItems: 'center',
-    paddingHorizontal: spacing.large,
+    alignItems: 'flex-start',
     pointerEvents: 'none',
   },
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.large,
-    maxWidth: 480,
-    padding: spacing.large,
-    borderRadius: radii.large,
-    backgroundColor: colors.raised,
-    boxShadow: `0 8px 28px ${colors.scrim}`,
-  },
-  icon: { flexShrink: 0 },
-  texts: { flexShrink: 1, gap: spacing.hairline },
 });

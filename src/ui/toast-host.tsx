@@ -10,14 +10,16 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import type { Subscribe } from '../base/emitter';
 import type { Notification } from '../notifications/notifier';
 import { formatSpokenText } from '../theory/note-names';
+import { MessageCard } from './message-card';
 import { getSheetWidth, isWideWindow } from './sheet-layout';
-import { Text } from './text';
-import { colors, radii, spacing } from './tokens';
+import { colors, spacing } from './tokens';
+import { useAccessibilitySetting } from './use-accessibility-setting';
 
 const MIN_VISIBILITY_MS = 3000;
 const VISIBILITY_PER_CHARACTER_MS = 50;
-/** A toast cannot scroll, so larger text would leave a landscape phone's screen. */
-const MAX_FONT_SCALE = 1.5;
+/** From the bottom of Play's safe area to the top of the strip's note labels. */
+const STRIP_LABELS_HEIGHT = 56;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const TOAST_CONFIG: ToastConfig = {
   info: (toast) => renderToast(toast, Info, colors.focus),
@@ -25,16 +27,34 @@ const TOAST_CONFIG: ToastConfig = {
   error: (toast) => renderToast(toast, CircleAlert, colors.danger),
 };
 
-/** Shows each notification at the top of the screen, beside a side sheet. Touches pass through it. */
+/**
+ * Shows each notification on the blank part of the strip, where it hides no button and no label,
+ * or at the bottom of a full-screen sheet.
+ */
 export function ToastHost({ subscribe }: { subscribe: Subscribe<Notification> }): ReactElement {
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
-  const hasSideSheet = usePathname() !== '/' && isWideWindow(windowSize);
-  const marginRight = hasSideSheet ? getSheetWidth(windowSize, insets) : insets.right;
+  const isMotionReduced = useAccessibilitySetting('reduceMotionChanged');
+  const isSheetOpen = usePathname() !== '/';
+  const hasSideSheet = isSheetOpen && isWideWindow(windowSize);
+  const isStripVisible = !isSheetOpen || hasSideSheet;
+  const margins = {
+    marginLeft: insets.left,
+    marginRight: hasSideSheet ? getSheetWidth(windowSize, insets) : insets.right,
+    marginBottom: insets.bottom + (isStripVisible ? STRIP_LABELS_HEIGHT : 0),
+  };
   useEffect(() => subscribe(showToast), [subscribe]);
   return (
-    <View style={[styles.host, { marginTop: insets.top, marginLeft: insets.left, marginRight }]}>
-      <Toast config={TOAST_CONFIG} topOffset={spacing.medium} swipeable={false} />
+    <View style={styles.host}>
+      <View style={[styles.safeArea, margins]}>
+        <Toast
+          config={TOAST_CONFIG}
+          position="bottom"
+          bottomOffset={spacing.large}
+          animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+          swipeable={false}
+        />
+      </View>
     </View>
   );
 }
@@ -53,44 +73,23 @@ function showToast({ kind, message, detail }: Notification): void {
 
 function renderToast(
   { text1, text2, isVisible }: ToastConfigParams<unknown>,
-  Icon: LucideIcon,
+  icon: LucideIcon,
   iconColor: string,
 ): ReactElement | null {
   if (!text1) return null;
   return (
-    <View testID="toast" role="alert" aria-hidden={!isVisible} style={styles.toast}>
-      <Icon aria-hidden size={22} color={iconColor} style={styles.icon} />
-      <View style={styles.texts}>
-        <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {text1}
-        </Text>
-        {text2 ? (
-          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {text2}
-          </Text>
-        ) : null}
-      </View>
-    </View>
+    <MessageCard
+      testID="toast"
+      aria-hidden={!isVisible}
+      icon={icon}
+      iconColor={iconColor}
+      message={text1}
+      detail={text2}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.medium + spacing.hairline,
-    width: '94%',
-    maxWidth: 440,
-    paddingVertical: spacing.large,
-    paddingHorizontal: spacing.large + spacing.hairline,
-    borderWidth: 1,
-    borderRadius: radii.large,
-    borderColor: colors.border,
-    backgroundColor: colors.raised,
-    boxShadow: `0 8px 28px ${colors.scrim}`,
-    pointerEvents: 'none',
-  },
-  icon: { flexShrink: 0 },
-  texts: { flexShrink: 1, gap: spacing.hairline },
+  host: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  safeArea: { flex: 1 },
 });
