@@ -1,12 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button } from './button';
+import { IconButton } from './icon-button';
 import { ListRow } from './list-row';
 import { ModalFrame } from './modal-frame';
-import { isWideWindow } from './sheet-layout';
+import { isShortWindow, isWideWindow } from './sheet-layout';
 import { Text } from './text';
-import { colors, spacing } from './tokens';
+import { colors, MIN_TOUCH_TARGET, spacing } from './tokens';
 
 export interface MenuItem {
   label: string;
@@ -14,7 +15,6 @@ export interface MenuItem {
   icon: LucideIcon;
   onSelect: () => void;
   isDestructive?: boolean;
-  testID?: string;
 }
 
 interface MenuProps {
@@ -22,18 +22,18 @@ interface MenuProps {
   items: readonly MenuItem[];
   /** Must unmount the menu. It is called on cancel, and before an item's `onSelect`. */
   onClose: () => void;
-  testID?: string;
 }
 
 /** A list of actions. It is open while it is mounted. */
-export function Menu({ title, items, onClose, testID }: MenuProps): ReactElement {
+export function Menu({ title, items, onClose }: MenuProps): ReactElement {
   const windowSize = useWindowDimensions();
+  const isCompact = isShortWindow(windowSize);
   const [isVisible, setIsVisible] = useState(true);
-  const afterDismissal = useRef<(() => void) | null>(null);
+  const onDismissRef = useRef<(() => void) | null>(null);
 
   // iOS cannot present a dialog or the share sheet until this modal is dismissed.
   function selectItem(item: MenuItem): void {
-    afterDismissal.current = () => {
+    onDismissRef.current = () => {
       onClose();
       item.onSelect();
     };
@@ -47,17 +47,23 @@ export function Menu({ title, items, onClose, testID }: MenuProps): ReactElement
       onRequestClose={onClose}
       onPressOutside={onClose}
       position={isWideWindow(windowSize) ? 'center' : 'bottom'}
-      testID={testID}
     >
-      <UnmountListener callbackRef={afterDismissal} />
-      <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-        {title}
-      </Text>
+      <UnmountListener callbackRef={onDismissRef} />
+      <View style={[styles.header, isCompact && styles.compactHeader]}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={isCompact ? 1 : 2}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <IconButton accessibilityLabel="Cancel" icon={X} variant="secondary" onPress={onClose} />
+      </View>
       <View role="menu" style={styles.items}>
         {items.map((item) => (
           <ListRow
             key={item.label}
-            testID={item.testID}
             role="menuitem"
             title={item.label}
             subtitle={item.detail}
@@ -70,10 +76,10 @@ export function Menu({ title, items, onClose, testID }: MenuProps): ReactElement
             }
             trailing={null}
             onPress={() => selectItem(item)}
+            style={isCompact && styles.compactItem}
           />
         ))}
       </View>
-      <Button label="Cancel" onPress={onClose} style={styles.cancel} />
     </ModalFrame>
   );
 }
@@ -85,7 +91,16 @@ function UnmountListener({ callbackRef }: { callbackRef: { current: (() => void)
 }
 
 const styles = StyleSheet.create({
-  title: { margin: spacing.section, marginBottom: spacing.medium },
-  items: { paddingHorizontal: spacing.medium },
-  cancel: { margin: spacing.large, marginTop: spacing.medium },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.medium,
+    paddingTop: spacing.large,
+    paddingRight: spacing.large,
+    paddingLeft: spacing.section,
+  },
+  compactHeader: { paddingTop: spacing.medium, paddingRight: spacing.medium },
+  title: { flex: 1 },
+  items: { padding: spacing.medium, paddingTop: spacing.hairline },
+  compactItem: { minHeight: MIN_TOUCH_TARGET, paddingVertical: spacing.small },
 });

@@ -8,6 +8,7 @@ interface WindowSize {
 export const SHEET_TRANSITION_MS = 200;
 
 const MIN_WIDE_WINDOW_WIDTH = 600;
+const MIN_TALL_WINDOW_HEIGHT = 480;
 const MIN_PANEL_WIDTH = 340;
 const MAX_PANEL_WIDTH = 400;
 const PANEL_WIDTH_FRACTION = 0.42;
@@ -15,6 +16,11 @@ const PANEL_WIDTH_FRACTION = 0.42;
 /** Whether a sheet is a panel beside Play. Otherwise it covers the window. */
 export function isWideWindow({ width }: WindowSize): boolean {
   return width >= MIN_WIDE_WINDOW_WIDTH;
+}
+
+/** Whether the window is as low as a landscape phone's, which needs compact headers and rows. */
+export function isShortWindow({ height }: WindowSize): boolean {
+  return height < MIN_TALL_WINDOW_HEIGHT;
 }
 
 /** Returns the width that an open sheet covers, from the right edge of the window. */

@@ -21,7 +21,7 @@ import Animated, { Easing, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { useEscapeKey } from './control-keys';
-import { getSheetWidth, isWideWindow, SHEET_TRANSITION_MS } from './sheet-layout';
+import { getSheetWidth, isShortWindow, isWideWindow, SHEET_TRANSITION_MS } from './sheet-layout';
 import { returnToPlay, useSheetNavigation, type SheetNavigation } from './sheet-navigation';
 import { Text } from './text';
 import { spacing } from './tokens';
@@ -39,7 +39,6 @@ interface SheetProps {
 // The content follows `SheetBackdrop` in. It rises rather than moving sideways: in a browser, a
 // slider reads its x position once, on mount.
 const CONTENT_ENTRANCE = FadeInDown.duration(SHEET_TRANSITION_MS).easing(Easing.ease);
-const SHORT_WINDOW_HEIGHT = 480;
 
 /** The frame of every screen but Play: full-screen, or a panel beside Play in a wide window. */
 export function Sheet(props: SheetProps): ReactElement | null {
@@ -62,7 +61,7 @@ function SheetFrame({
   const insets = useSafeAreaInsets();
   const panelRef = useRef<View>(null);
   const isSidePanel = isWideWindow(windowSize);
-  const headerPadding = windowSize.height < SHORT_WINDOW_HEIGHT ? spacing.medium : spacing.large;
+  const headerPadding = isShortWindow(windowSize) ? spacing.medium : spacing.large;
 
   useEscapeKey(navigation.goBack);
   useEffect(() => {

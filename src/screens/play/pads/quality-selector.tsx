@@ -1,7 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { clampNumber } from '../../../base/clamp-number';
 import { getElement } from '../../../base/get-element';
 import {
   CHORD_QUALITIES,
@@ -12,15 +11,8 @@ import { buildChord, type Chord } from '../../../theory/chords';
 import { colors, getDegreePalette, radii, spacing } from '../../../ui/tokens';
 import { useServices } from '../../services-context';
 import type { PlayLayout } from '../layout/play-layout';
-import {
-  expandRect,
-  getBottom,
-  getCenter,
-  getRight,
-  splitIntoColumns,
-  splitIntoRows,
-  type Rect,
-} from '../layout/rect';
+import { layOutQualitySelector } from '../layout/quality-selector-layout';
+import { expandRect } from '../layout/rect';
 import { LAYERS } from '../surface/pointer-tracker';
 import { SurfaceButton } from '../surface/surface-button';
 import { SurfacePanel } from '../surface/surface-panel';
@@ -33,19 +25,12 @@ interface QualitySelectorProps {
   onClose: () => void;
 }
 
-const OPTION_WIDTH = 112;
-const OPTION_HEIGHT = 52;
-const PADDING = spacing.medium;
-const GAP = spacing.small;
-/** The seven qualities and Reset. */
-const OPTION_COUNT = CHORD_QUALITY_IDS.length + 1;
-
 /** Opens beneath the pads, which stay playable so that a choice can be heard. */
 export function QualitySelector({ chord, layout, onClose }: QualitySelectorProps): ReactElement {
   const { padChords } = useServices().instrument;
   const { scale, degree } = chord.specification;
   const { pad, qualityButton } = getElement(layout.pads.pads, degree - 1);
-  const { panelRect, optionRects, resetRect } = layOutSelector(layout, pad);
+  const { panelRect, optionRects, resetRect } = layOutQualitySelector(layout, pad);
   const palette = getDegreePalette(degree);
   const options = CHORD_QUALITY_IDS.map((quality) => ({
     quality,
@@ -56,12 +41,13 @@ export function QualitySelector({ chord, layout, onClose }: QualitySelectorProps
     <>
       <SurfacePanel
         rect={panelRect}
-        exemptRects={[pad, expandRect(qualityButton, 0, GAP)]}
+        exemptRects={[pad, expandRect(qualityButton, 0, spacing.small)]}
         onDismiss={onClose}
       />
       {options.map(({ quality, isInKey }, index) => {
         const { label } = CHORD_QUALITIES[quality];
         const { symbol } = buildChord({ ...chord.specification, quality });
+        const detail = isInKey ? symbol : 'not in key';
         const isSelected = quality === chord.specification.quality;
         const restingColors = isInKey
           ? { background: palette.middle, label: colors.text, detail: colors.text }
@@ -73,7 +59,7 @@ export function QualitySelector({ chord, layout, onClose }: QualitySelectorProps
           <SurfaceButton
             key={quality}
             testID={`quality-option-${quality}`}
-            accessibilityLabel={`${label}, ${isInKey ? symbol : 'outside the key'}`}
+            accessibilityLabel={`${label}, ${detail}`}
             isOn={isSelected}
             rect={getElement(optionRects, index)}
             layer={LAYERS.overlayButton}
@@ -85,7 +71,7 @@ export function QualitySelector({ chord, layout, onClose }: QualitySelectorProps
           >
             <SurfaceText color={optionColors.label}>{label}</SurfaceText>
             <SurfaceText variant="caption" color={optionColors.detail} style={styles.detail}>
-              {isInKey ? symbol : 'outside the key'}
+              {detail}
             </SurfaceText>
           </SurfaceButton>
         );
@@ -106,29 +92,6 @@ export function QualitySelector({ chord, layout, onClose }: QualitySelectorProps
       </SurfaceButton>
     </>
   );
-}
-
-function layOutSelector(
-  { formFactor, content, pads }: PlayLayout,
-  pad: Rect,
-): { panelRect: Rect; optionRects: Rect[]; resetRect: Rect } {
-  const columnCount = formFactor === 'portrait' ? 3 : 4;
-  const rowCount = Math.ceil(OPTION_COUNT / columnCount);
-  const width =
-    formFactor === 'portrait'
-      ? content.width
-      : Math.min(columnCount * (OPTION_WIDTH + GAP) - GAP + 2 * PADDING, content.width);
-  const height = rowCount * (OPTION_HEIGHT + GAP) - GAP + 2 * PADDING;
-  const x = clampNumber(getCenter(pad).x - width / 2, content.x, getRight(content) - width);
-  const y = Math.min(getBottom(pads.bounds) + GAP, getBottom(content) - height);
-  const panelRect = { x, y, width, height };
-  const optionRects = splitIntoRows(expandRect(panelRect, -PADDING), rowCount, GAP).flatMap((row) =>
-    splitIntoColumns(row, columnCount, GAP),
-  );
-  // Reset takes the rest of the last row.
-  const resetCell = getElement(optionRects, OPTION_COUNT - 1);
-  const resetRect = { ...resetCell, width: getRight(panelRect) - PADDING - resetCell.x };
-  return { panelRect, optionRects, resetRect };
 }
 
 const styles = StyleSheet.create({

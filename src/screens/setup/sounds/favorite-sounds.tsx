@@ -11,8 +11,8 @@ import type { SoundSelection } from './sound-selection';
 const FAVORITE_PROGRAMS = [0, 4, 12, 19, 24, 40, 46, 56, 73, 81, 114, 65];
 
 export function FavoriteSounds({ selection }: { selection: SoundSelection }): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const width = fontScale >= LARGE_FONT_SCALE ? '49%' : '32%';
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const columnStyle = hasLargeText ? styles.halfWidth : styles.thirdWidth;
   return (
     <Section title="Favourites">
       <View role="radiogroup" aria-label="Favourite sounds" style={styles.grid}>
@@ -29,7 +29,7 @@ export function FavoriteSounds({ selection }: { selection: SoundSelection }): Re
               isChecked={isSelected}
               aria-busy={isLoading}
               onPress={() => selection.selectProgram(program)}
-              style={[styles.tile, { width, backgroundColor: isSelected ? vivid : tint }]}
+              style={[styles.tile, columnStyle, { backgroundColor: isSelected ? vivid : tint }]}
             >
               <SoundPicture program={program} size={56} isInverted={isSelected} />
               <Text
@@ -61,9 +61,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.small,
     paddingVertical: spacing.large,
-    paddingHorizontal: spacing.hairline,
     borderRadius: radii.large,
   },
+  thirdWidth: { width: '32%', paddingHorizontal: spacing.small },
+  halfWidth: { width: '49%', paddingHorizontal: spacing.large },
   name: { fontSize: 13, textAlign: 'center' },
   spinner: { position: 'absolute', top: spacing.medium, right: spacing.medium },
 });
