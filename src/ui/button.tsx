@@ -14,7 +14,7 @@ export const BUTTON_COLORS = {
   /** On the screen's background, as in a sheet's header. */
   subtle: { backgroundColor: colors.surface, color: colors.text },
   plain: { backgroundColor: 'transparent', color: colors.text },
-  destructive: { backgroundColor: colors.recording, color: '#ffffff' },
+  destructive: { backgroundColor: colors.recording, color: colors.white },
 } as const;
 
 interface ButtonProps extends Omit<TouchableProps, 'accessibilityLabel' | 'children'> {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Chord } from '../theory/chords';
 import { Text } from './text';
-import { colors, fonts } from './tokens';
+import { colors, fonts, MIN_FONT_SIZE } from './tokens';
 
 interface NumeralProps {
   numeral: Chord['numeral'];
@@ -45,7 +45,7 @@ export function fitNumeralFontSize(
 ): number {
   const suffixScale = hasRaisedSuffix(numeral) ? SUFFIX_SCALE : 1;
   const widthEm = estimateWidthEm(numeral.base) + estimateWidthEm(numeral.suffix) * suffixScale;
-  return Math.min(maxFontSize, width / widthEm);
+  return Math.max(Math.min(maxFontSize, width / widthEm), MIN_FONT_SIZE);
 }
 
 function estimateWidthEm(text: string): number {

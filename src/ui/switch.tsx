@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     height: THUMB_SIZE,
     borderRadius: THUMB_SIZE / 2,
     backgroundColor: colors.text,
-    boxShadow: '0 1px 3px rgba(0, 0, 0, 0.35)',
+    boxShadow: `0 1px 3px ${colors.shadow}`,
   },
 });

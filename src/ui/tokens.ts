@@ -7,11 +7,19 @@ export const colors = {
   raised: '#2a2d37',
   text: '#f4f2ee',
   secondaryText: '#a3a6b4',
+  /** Dimmer than `secondaryText`, and still 4.5:1 on `surface`. */
+  tertiaryText: '#838796',
   /** Labels on `text`-coloured and vivid backgrounds. */
   inverseText: '#0d0e12',
+  /** A sounding pad, the tour's hint, and labels on `recording`, where `text` is under 4.5:1. */
+  white: '#ffffff',
   recording: '#d92d3a',
-  /** The outline of a field and the track of a control: 3:1 against `surface`. */
+  /** The dot on Rec, which needs more contrast against `surface` than `recording` has. */
+  recordingIcon: '#ff4d57',
+  /** The outline of a field, the track of a control and the staff's lines: 3:1 against `surface`. */
   border: '#6b6f80',
+  /** The outline of an empty slot. */
+  faintBorder: '#3a3e4b',
   success: '#56dc85',
   warning: '#f7d644',
   warningTint: '#2b2612',
@@ -19,6 +27,16 @@ export const colors = {
   danger: '#ff8583',
   focus: '#3fc0f2',
   scrim: 'rgba(0, 0, 0, 0.6)',
+  shadow: 'rgba(0, 0, 0, 0.35)',
+  translucentWhite: 'rgba(255, 255, 255, 0.28)',
+} as const;
+
+/** For content on a `text`-coloured card. */
+export const inverseColors = {
+  raised: '#e2dfd8',
+  track: '#c4c2bd',
+  secondaryText: '#4a4c57',
+  success: '#146c36',
 } as const;
 
 export interface DegreePalette {
@@ -57,6 +75,9 @@ export const spacing = { hairline: 2, small: 6, medium: 8, large: 14, section: 2
 export const radii = { small: 12, medium: 14, large: 18 } as const;
 
 export const MIN_TOUCH_TARGET = 44;
+
+/** Android throws for a font size that is not positive. */
+export const MIN_FONT_SIZE = 1;
 
 /** From this system font scale, grids use fewer columns. */
 export const LARGE_FONT_SCALE = 1.3;

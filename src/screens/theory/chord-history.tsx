@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Chord } from '../../theory/chords';
-import { Numeral } from '../../ui/numeral';
+import { fitNumeralFontSize, Numeral } from '../../ui/numeral';
 import { Text } from '../../ui/text';
 import { colors, getDegreePalette, radii } from '../../ui/tokens';
 import { fitFontSize } from './fit-font-size';
@@ -29,7 +29,7 @@ interface SlotProps extends SlotSize {
 const SLOT_COUNT = 4;
 const SLOT_GAPS: Record<HistoryArrangement, number> = { cards: 6, list: 2, line: 4 };
 const SLOT_PADDING = 6;
-const EMPTY_SLOT_COLOR = '#3a3e4b';
+const MAX_SYMBOL_FONT_SIZE = 14;
 const CAPTION_HEIGHT = 20;
 const CAPTION_WIDTH = 84;
 
@@ -129,21 +129,19 @@ function getFontSizes(
   width: number,
   height: number,
 ): { numeralFontSize: number; symbolFontSize: number } {
-  // A raised suffix takes about the width of half its characters.
-  const numeralText = numeral.base + 'x'.repeat(Math.ceil(numeral.suffix.length * 0.6));
   const textWidth = width - 2 * SLOT_PADDING;
   if (arrangement === 'list') {
-    const fontSize = fitFontSize(
-      `${numeralText} ${slashSymbol}`,
-      textWidth,
-      Math.min(height * 0.78, 14),
-    );
-    return { numeralFontSize: fontSize, symbolFontSize: fontSize };
+    const maxFontSize = Math.min(height * 0.78, MAX_SYMBOL_FONT_SIZE);
+    // The numeral and the symbol share one line.
+    return {
+      numeralFontSize: fitNumeralFontSize(numeral, textWidth * 0.38, maxFontSize),
+      symbolFontSize: fitFontSize(slashSymbol, textWidth * 0.6, maxFontSize),
+    };
   }
   const maxNumeralFontSize = height * (arrangement === 'cards' ? 0.36 : 0.62);
   return {
-    numeralFontSize: fitFontSize(numeralText, textWidth, maxNumeralFontSize),
-    symbolFontSize: fitFontSize(slashSymbol, textWidth, 14),
+    numeralFontSize: fitNumeralFontSize(numeral, textWidth, maxNumeralFontSize),
+    symbolFontSize: fitFontSize(slashSymbol, textWidth, MAX_SYMBOL_FONT_SIZE),
   };
 }
 
@@ -162,5 +160,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: SLOT_PADDING,
   },
-  emptySlot: { borderWidth: 1, borderStyle: 'dashed', borderColor: EMPTY_SLOT_COLOR },
+  emptySlot: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.faintBorder },
 });

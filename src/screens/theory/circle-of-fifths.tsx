@@ -27,8 +27,6 @@ interface ToneShapeProps {
 
 /** Of the circle's size. Neighbouring nodes would touch at 0.205. */
 const NODE_DIAMETER_RATIO = 0.194;
-/** Dimmer than secondary text, so that the scale stands out, and still 4.5:1 on its node. */
-const OUTSIDE_SCALE_COLOR = '#838796';
 
 /** Lights every sounding note, and joins the chord's notes or else the strip's. */
 export const CircleOfFifths = memo(function CircleOfFifths({
@@ -103,7 +101,7 @@ function getNodeColors({ degree, isBlueNote, isSounding }: CircleNode): {
   color: string;
   backgroundColor: string;
 } {
-  if (degree === null) return { color: OUTSIDE_SCALE_COLOR, backgroundColor: colors.surface };
+  if (degree === null) return { color: colors.tertiaryText, backgroundColor: colors.surface };
   const { vivid, tint } = getDegreePalette(degree, isBlueNote);
   return isSounding
     ? { color: colors.inverseText, backgroundColor: vivid }

@@ -31,7 +31,6 @@ const MIN_HEIGHT = 10.4;
 const MIN_WIDTH = 14;
 const NOTEHEAD_MARGIN = 0.7;
 const ACCIDENTAL_MARGIN = 1.9;
-const LINE_COLOR = '#666a79';
 const LINE_POSITIONS = [0, 2, 4, 6, 8];
 
 const CLEF_GLYPHS = {
@@ -65,7 +64,7 @@ export const Staff = memo(function Staff({ frame, tonality, tones }: StaffProps)
         height={frame.height}
         viewBox={`0 ${-halfHeight} ${layout.width} ${2 * halfHeight}`}
       >
-        <Path d={formatLines(staffLines)} stroke={LINE_COLOR} strokeWidth={0.1} />
+        <Path d={formatLines(staffLines)} stroke={colors.border} strokeWidth={0.1} />
         <ClefSign sign={layout.clef.sign} octaveShift={layout.clef.octaveShift} />
         {layout.keySignature.map(({ sign, x, position }, index) => (
           <Glyph key={index} name={sign} x={x} position={position} color={colors.secondaryText} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { colors } from '../../ui/tokens';
 import type { Point } from '../play/layout/rect';
 import { LAYERS } from '../play/surface/pointer-tracker';
 import { useHintProgress } from './use-hint-progress';
@@ -10,7 +11,6 @@ const HALO_DIAMETER = 56;
 const DOT_DIAMETER = 30;
 const TRAIL_THICKNESS = 14;
 const CYCLE_DURATION_MS = 2200;
-const COLOR = '#ffffff';
 
 /** A fingertip that travels from `start` to `end` and leaves a trail. */
 export function SlideHint({ start, end }: { start: Point; end: Point }): ReactElement {
@@ -40,8 +40,8 @@ export function SlideHint({ start, end }: { start: Point; end: Point }): ReactEl
         <Svg width={length} height={TRAIL_THICKNESS}>
           <Defs>
             <LinearGradient id="slide-hint-trail">
-              <Stop offset={0} stopColor={COLOR} stopOpacity={0} />
-              <Stop offset={1} stopColor={COLOR} stopOpacity={0.55} />
+              <Stop offset={0} stopColor={colors.white} stopOpacity={0} />
+              <Stop offset={1} stopColor={colors.white} stopOpacity={0.55} />
             </LinearGradient>
           </Defs>
           <Rect width={length} height={TRAIL_THICKNESS} fill="url(#slide-hint-trail)" />
@@ -66,12 +66,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: HALO_DIAMETER / 2,
-    backgroundColor: 'rgba(255, 255, 255, 0.28)',
+    backgroundColor: colors.translucentWhite,
   },
   dot: {
     width: DOT_DIAMETER,
     height: DOT_DIAMETER,
     borderRadius: DOT_DIAMETER / 2,
-    backgroundColor: COLOR,
+    backgroundColor: colors.white,
   },
 });

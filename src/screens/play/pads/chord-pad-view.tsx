@@ -23,7 +23,7 @@ interface ChordPadViewProps {
   keyLabel: string | undefined;
 }
 
-const NUMERAL_LINE_HEIGHT = 1.16;
+const NUMERAL_LINE_HEIGHT_EM = 1.16;
 
 export const ChordPadView = memo(function ChordPadView({
   chord,
@@ -83,7 +83,7 @@ export const ChordPadView = memo(function ChordPadView({
       />
       {isNext && <View style={[StyleSheet.absoluteFill, styles.shape, styles.nextOutline]} />}
       {/* A fixed height keeps the names of all pads on one line when a numeral has shrunk. */}
-      <View style={[styles.numeralLine, { height: maxNumeralFontSize * NUMERAL_LINE_HEIGHT }]}>
+      <View style={[styles.numeralLine, { height: maxNumeralFontSize * NUMERAL_LINE_HEIGHT_EM }]}>
         <Numeral
           numeral={chord.numeral}
           fontSize={fitNumeralFontSize(chord.numeral, rect.width * 0.8, maxNumeralFontSize)}
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   shape: { borderRadius: 4, borderTopLeftRadius: radii.medium, borderTopRightRadius: radii.medium },
   pad: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 4 },
   numeralLine: { justifyContent: 'flex-end' },
-  highlight: { borderWidth: 3, backgroundColor: '#fffefa' },
+  highlight: { borderWidth: 3, backgroundColor: colors.white },
   nextOutline: { borderWidth: 3, borderColor: colors.text },
   keyCap: { position: 'absolute', top: spacing.small, left: spacing.small },
   tag: {

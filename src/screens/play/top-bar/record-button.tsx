@@ -9,9 +9,6 @@ import type { Rect } from '../layout/rect';
 import { SurfaceButton } from '../surface/surface-button';
 import { SurfaceText } from '../surface/surface-text';
 
-/** The text colour falls just short of 4.5:1 on the recording colour. */
-const RECORDING_LABEL_COLOR = '#ffffff';
-
 export function RecordButton({ rect }: { rect: Rect }): ReactElement {
   const { recorder } = useServices().recordings;
   const { isRecording, elapsedSeconds } = useSnapshot(recorder.state);
@@ -28,7 +25,7 @@ export function RecordButton({ rect }: { rect: Rect }): ReactElement {
       style={[styles.button, isRecording && styles.recordingButton]}
     >
       <View style={[styles.symbol, isRecording && styles.stopSymbol]} />
-      <SurfaceText color={isRecording ? RECORDING_LABEL_COLOR : colors.text} style={styles.label}>
+      <SurfaceText color={isRecording ? colors.white : colors.text} style={styles.label}>
         {label}
       </SurfaceText>
     </SurfaceButton>
@@ -38,7 +35,7 @@ export function RecordButton({ rect }: { rect: Rect }): ReactElement {
 const styles = StyleSheet.create({
   button: { gap: 5, paddingHorizontal: 5 },
   recordingButton: { backgroundColor: colors.recording },
-  symbol: { width: 11, height: 11, borderRadius: 6, backgroundColor: '#ff4d57' },
-  stopSymbol: { borderRadius: 3, backgroundColor: RECORDING_LABEL_COLOR },
+  symbol: { width: 11, height: 11, borderRadius: 6, backgroundColor: colors.recordingIcon },
+  stopSymbol: { borderRadius: 3, backgroundColor: colors.white },
   label: { flexShrink: 1, fontSize: 14, fontVariant: ['tabular-nums'] },
 });
