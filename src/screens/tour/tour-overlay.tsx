@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-
 import { useSnapshot } from 'valtio';
 import { clampNumber } from '../../base/clamp-number';
 import { TOUR_STEPS } from '../../services/tour';
-import { colors, radii } from '../../ui/tokens';
+import { colors, inverseColors, radii } from '../../ui/tokens';
 import { useKeyLabels } from '../keyboard/use-key-labels';
 import type { PlayLayout } from '../play/layout/play-layout';
 import { getRectStyle, type Rect } from '../play/layout/rect';
@@ -13,6 +13,7 @@ import { useHitRegion } from '../play/surface/surface-context';
 import { MAX_SURFACE_FONT_SCALE, SurfaceText } from '../play/surface/surface-text';
 import { useServices } from '../services-context';
 import { GestureHint } from './gesture-hint';
+import { keepTourRecording } from './keep-tour-recording';
 import { layOutTourCard } from './tour-layout';
 import { TourScrim } from './tour-scrim';
 import { getTourText } from './tour-text';
@@ -24,11 +25,9 @@ interface TourOverlayProps {
   litRects: readonly Rect[];
 }
 
-const DETAIL_COLOR = '#4a4c57';
-const DONE_COLOR = '#146c36';
-
 export function TourOverlay({ phase, layout, litRects }: TourOverlayProps): ReactElement {
-  const { tour, recordings } = useServices();
+  const services = useServices();
+  const { tour } = services;
   const { step, isStepDone } = useSnapshot(tour.state);
   const { fontScale } = useWindowDimensions();
   const { title, detail } = getTourText(phase, useKeyLabels());
@@ -43,11 +42,6 @@ export function TourOverlay({ phase, layout, litRects }: TourOverlayProps): Reac
 
   useHitRegion({ rect: card, layer: LAYERS.overlay, startGesture: () => ({}) });
   useEffect(() => AccessibilityInfo.announceForAccessibility(spokenText), [spokenText]);
-
-  function keepRecording(): void {
-    void recordings.draft.keepDraft();
-    tour.finishTour();
-  }
 
   return (
     <>
@@ -78,7 +72,7 @@ export function TourOverlay({ phase, layout, litRects }: TourOverlayProps): Reac
           <SurfaceText
             variant={isStepDone ? 'label' : 'body'}
             numberOfLines={2}
-            color={isStepDone ? DONE_COLOR : DETAIL_COLOR}
+            color={isStepDone ? inverseColors.success : inverseColors.secondaryText}
             style={styles.detail}
           >
             {isStepDone ? 'Well done!' : detail}
@@ -97,7 +91,7 @@ export function TourOverlay({ phase, layout, litRects }: TourOverlayProps): Reac
           testID="tour-keep"
           label="Keep it"
           rect={secondaryButton}
-          onPress={keepRecording}
+          onPress={() => keepTourRecording(services)}
         />
       )}
       {!isLastStep && (
@@ -143,11 +137,11 @@ const styles = StyleSheet.create({
   text: { gap: 2 },
   centeredText: { justifyContent: 'center' },
   dots: { flexDirection: 'row', gap: 4, marginBottom: 4 },
-  dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: '#c4c2bd' },
+  dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: inverseColors.track },
   reachedDot: { backgroundColor: colors.inverseText },
   currentDot: { width: 20 },
   title: { fontSize: 20 },
   detail: { fontSize: 14 },
-  button: { backgroundColor: '#e2dfd8', outlineColor: colors.inverseText },
+  button: { backgroundColor: inverseColors.raised, outlineColor: colors.inverseText },
   primaryButton: { backgroundColor: colors.inverseText },
 });

@@ -24,14 +24,17 @@ const TOUR_TEXTS: Record<TourPhase, TourText> = {
     detail: 'Tap the red button when you have finished.',
   },
   playback: {
-    title: 'That’s your tune!',
-    detail: 'Kept tunes go to the lit button. Tap Export there to share one.',
+    title: 'That’s your tune',
+    detail: 'Tap the lit button to keep it. Then tap Export to share it.',
   },
 };
 
 /** With a keyboard, the detail also names the keys that do the step. */
 export function getTourText(phase: TourPhase, getKeyLabel: KeyLabelLookup): TourText {
   const { title, detail } = TOUR_TEXTS[phase];
+  const hasKeyboard = getKeyLabel('Space') !== undefined;
+  if (!hasKeyboard) return { title, detail };
+
   const formatKeys = (codes: string[]): string => codes.map(getKeyLabel).join('\u00a0');
   const keyHints: Partial<Record<TourPhase, string>> = {
     slide: `Or press ${formatKeys(['KeyA', 'KeyS', 'KeyD', 'KeyF'])}.`,
@@ -40,6 +43,6 @@ export function getTourText(phase: TourPhase, getKeyLabel: KeyLabelLookup): Tour
     arpeggioOn: `Or hold ${formatKeys(['KeyZ'])}.`,
     record: 'Or press Space.',
   };
-  const keyHint = getKeyLabel('Space') && keyHints[phase];
+  const keyHint = keyHints[phase];
   return { title, detail: keyHint ? `${detail} ${keyHint}` : detail };
 }

@@ -1,4 +1,3 @@
-import ListMusic from 'lucide-react-native/icons/list-music';
 import Metronome from 'lucide-react-native/icons/metronome';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import { memo, type ReactElement } from 'react';
@@ -7,7 +6,6 @@ import { toggleSetting } from '../../../settings/settings-actions';
 import { useKeyLabels } from '../../keyboard/use-key-labels';
 import { openSheet } from '../../open-sheet';
 import { useServices } from '../../services-context';
-import { useProxySelector } from '../../use-proxy-selector';
 import type { PlayLayout } from '../layout/play-layout';
 import { BarButton } from './bar-button';
 import { BeatIndicator } from './beat-indicator';
@@ -15,8 +13,8 @@ import { ConnectionsButton } from './connections-button';
 import { HelpMenu } from './help-menu';
 import { Readout } from './readout';
 import { RecordButton } from './record-button';
+import { RecordingsButton } from './recordings-button';
 import { SetupButton } from './setup-button';
-import { WarningDot } from './warning-dot';
 
 interface TopBarProps {
   layout: PlayLayout;
@@ -27,13 +25,9 @@ export const TopBar = memo(function TopBar({
   layout,
   onToggleTheoryPanel,
 }: TopBarProps): ReactElement {
-  const { settings, instrument, recordings } = useServices();
+  const { settings, instrument } = useServices();
   const { arpOn, metronomeOn } = useSnapshot(settings.state);
   const { isLatchEnabled } = useSnapshot(instrument.chordPads.state);
-  const hasUnsavedRecording = useProxySelector(
-    recordings.library.state,
-    (state) => state.unsavedRecordings.length > 0,
-  );
   const getKeyLabel = useKeyLabels();
   const { topBar, formFactor } = layout;
 
@@ -76,15 +70,7 @@ export const TopBar = memo(function TopBar({
         />
       )}
       <SetupButton rect={topBar.setup} />
-      <BarButton
-        testID="recordings-button"
-        accessibilityLabel={hasUnsavedRecording ? 'Recordings, one is not saved' : 'Recordings'}
-        icon={ListMusic}
-        rect={topBar.recordings}
-        onPress={() => openSheet('/recordings')}
-      >
-        {hasUnsavedRecording && <WarningDot />}
-      </BarButton>
+      <RecordingsButton rect={topBar.recordings} />
       <ConnectionsButton rect={topBar.connections} />
       {topBar.help && <HelpMenu rect={topBar.help} />}
       {topBar.settings && (
