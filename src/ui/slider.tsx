@@ -45,7 +45,6 @@ export function Slider({
     <View
       testID={testID}
       accessible
-
       // iOS gives `role="slider"` no trait, while a browser turns this role into `slider`.
       accessibilityRole="adjustable"
       tabIndex={isDisabled ? -1 : 0}

@@ -5,7 +5,7 @@ import { REGULAR_FONT_FAMILY } from './font-families';
 import { MAX_FONT_SCALE, Text } from './text';
 import { colors, MIN_TOUCH_TARGET, radii, spacing } from './tokens';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   /** Leaves the label to screen readers, for a search field whose icon and placeholder name it. */
   isLabelHidden?: boolean;
@@ -22,7 +22,6 @@ export function TextField({
   error,
   icon: Icon,
   trailing,
-  onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
@@ -48,10 +47,7 @@ export function TextField({
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.focus}
           onFocus={() => setIsFocused(true)}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          onBlur={() => setIsFocused(false)}
           style={styles.input}
           {...inputProps}
         />

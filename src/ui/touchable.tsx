@@ -12,7 +12,7 @@ import { colors, MIN_TOUCH_TARGET, spacing } from './tokens';
 
 export interface TouchableProps extends Pick<
   PressableProps,
-  'testID' | 'onPressIn' | 'onLongPress' | 'accessibilityHint' | 'aria-expanded' | 'aria-busy'
+  'testID' | 'accessibilityHint' | 'aria-expanded' | 'aria-busy'
 > {
   accessibilityLabel: string;
   onPress: () => void;

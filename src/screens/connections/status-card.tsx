@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, type ButtonVariant } from '../../ui/button';
+import { ButtonRow, type ButtonAction } from '../../ui/button-row';
 import { Card } from '../../ui/card';
 import { returnToPlay } from '../../ui/sheet-navigation';
 import { Text } from '../../ui/text';
@@ -9,14 +9,7 @@ import { colors, spacing } from '../../ui/tokens';
 import { IconBadge, type BadgeTone } from './icon-badge';
 import { LatencyLabel } from './latency-label';
 
-interface StatusAction {
-  label: string;
-  onPress: () => void;
-  variant?: ButtonVariant;
-  testID: string;
-}
-
-export const PLAY_ACTION: StatusAction = {
+export const PLAY_ACTION: ButtonAction = {
   label: 'Play',
   variant: 'primary',
   testID: 'start-playing-button',
@@ -31,7 +24,7 @@ export interface StatusCardProps {
   latencyMs?: number | null;
   /** What the state means for the user, or what to do next. */
   message?: string;
-  actions?: readonly StatusAction[];
+  actions?: readonly ButtonAction[];
   testID?: string;
 }
 
@@ -55,13 +48,7 @@ export function StatusCard(props: StatusCardProps): ReactElement {
         </View>
       </View>
       {message ? <Text color={colors.secondaryText}>{message}</Text> : null}
-      {actions && (
-        <View style={styles.actions}>
-          {actions.map((action) => (
-            <Button key={action.label} style={styles.action} {...action} />
-          ))}
-        </View>
-      )}
+      {actions && <ButtonRow actions={actions} />}
     </Card>
   );
 }
@@ -71,6 +58,4 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.large },
   texts: { flex: 1, gap: spacing.hairline },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.medium },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
-  action: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -21,6 +21,7 @@ interface RecordingHeaderProps {
   onOpenMenu: () => void;
 }
 
+// Estimates, to decide whether the date and the statistics fit on one line.
 const MARGINS_WIDTH = 58;
 const BUTTONS_WIDTH = 3 * MIN_TOUCH_TARGET;
 const AVERAGE_CHARACTER_WIDTH = 6.1;
@@ -37,13 +38,13 @@ export function RecordingHeader({
   const windowSize = useWindowDimensions();
   const { name, createdAtEpochMs, durationMs, noteCount } = recording;
   const date = formatRecordingDate(createdAtEpochMs, platform.clock.getEpochMs());
-  const size = `${formatLength(durationMs)} · ${formatNoteCount(noteCount)}`;
+  const statistics = `${formatLength(durationMs)} · ${formatNoteCount(noteCount)}`;
   // Large text takes a row of its own, above the buttons.
   const hasLargeText = windowSize.fontScale >= LARGE_FONT_SCALE;
   const textWidth =
     getSheetWidth(windowSize, { right: 0 }) - MARGINS_WIDTH - (hasLargeText ? 0 : BUTTONS_WIDTH);
   const maxLineLength = textWidth / (AVERAGE_CHARACTER_WIDTH * windowSize.fontScale);
-  const singleLine = `${date} · ${size}`;
+  const singleLine = `${date} · ${statistics}`;
   const isPlaying = playerStatus === 'playing';
   const texts = (
     <View style={[styles.texts, hasLargeText ? styles.fullRowTexts : styles.inlineTexts]}>
@@ -51,7 +52,7 @@ export function RecordingHeader({
         {name}
       </Text>
       <Text variant="caption" color={colors.secondaryText}>
-        {singleLine.length <= maxLineLength ? singleLine : `${date}\n${size}`}
+        {singleLine.length <= maxLineLength ? singleLine : `${date}\n${statistics}`}
       </Text>
     </View>
   );

@@ -12,7 +12,7 @@ import { useServices } from '../services-context';
 import { formatLength } from './format-recording';
 
 const PLAYHEAD_WIDTH = 2;
-const KNOB_SIZE = 8;
+const THUMB_SIZE = 8;
 /** One arrow key or screen-reader swipe moves by this fraction of the length. */
 const SEEK_STEP_FRACTION = 0.1;
 
@@ -89,7 +89,7 @@ export function Timeline({ children }: { children: ReactNode }): ReactElement {
       >
         {children}
         <Animated.View testID="playhead" style={[styles.playhead, playheadStyle]}>
-          <View style={styles.knob} />
+          <View style={styles.thumb} />
         </Animated.View>
       </View>
     </GestureDetector>
@@ -108,11 +108,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
     pointerEvents: 'none',
   },
-  knob: {
-    width: KNOB_SIZE,
-    height: KNOB_SIZE,
-    marginTop: -KNOB_SIZE / 4,
-    borderRadius: KNOB_SIZE / 2,
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginTop: -THUMB_SIZE / 4,
+    borderRadius: THUMB_SIZE / 2,
     backgroundColor: colors.text,
   },
 });

@@ -8,7 +8,7 @@ import { spacing } from '../../ui/tokens';
 import { useServices } from '../services-context';
 
 const DOT_SIZE = 6;
-const DOT_RISE = 4;
+const DOT_OFFSET_PER_LEVEL = 4;
 
 const PATTERN_OPTIONS: SegmentOption<ArpeggioPattern>[] = [
   { value: 'up', label: 'Up', renderPicture: (color) => renderSteps([0, 1, 2, 3], color) },
@@ -58,14 +58,17 @@ export function ArpeggioSection(): ReactElement {
   );
 }
 
-/** Draws one dot per step, at a height of 0..3. */
-function renderSteps(heights: number[], color: string): ReactElement {
+/** Draws one dot per step, at a level of 0..3. */
+function renderSteps(levels: number[], color: string): ReactElement {
   return (
     <View style={styles.steps}>
-      {heights.map((height, index) => (
+      {levels.map((level, index) => (
         <View
           key={index}
-          style={[styles.step, { marginBottom: height * DOT_RISE, backgroundColor: color }]}
+          style={[
+            styles.step,
+            { marginBottom: level * DOT_OFFSET_PER_LEVEL, backgroundColor: color },
+          ]}
         />
       ))}
     </View>

@@ -44,9 +44,9 @@ export function KeySection(): ReactElement {
             >
               <View
                 style={[
-                  styles.face,
-                  isWhiteKey && styles.whiteFace,
-                  isSelected && styles.selectedFace,
+                  styles.keyCap,
+                  isWhiteKey && styles.whiteKeyCap,
+                  isSelected && styles.selectedKeyCap,
                 ]}
               >
                 <Text
@@ -80,13 +80,13 @@ const styles = StyleSheet.create({
     padding: spacing.hairline,
     borderRadius: radii.medium,
   },
-  face: {
+  keyCap: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.small,
     backgroundColor: colors.surface,
   },
-  whiteFace: { backgroundColor: colors.raised },
-  selectedFace: { backgroundColor: colors.text },
+  whiteKeyCap: { backgroundColor: colors.raised },
+  selectedKeyCap: { backgroundColor: colors.text },
 });

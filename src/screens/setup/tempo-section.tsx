@@ -37,7 +37,7 @@ export function TempoSection(): ReactElement {
     >
       <Card isPadded style={styles.card}>
         <View style={styles.row}>
-          <View accessible accessibilityLiveRegion="polite" style={styles.value}>
+          <View accessible aria-live="polite" style={styles.value}>
             <Text testID="tempo-value" variant="display">
               {tempo}
             </Text>

@@ -10,19 +10,19 @@ const OUTLINE_WIDTH = 2;
 /** Dims the window except for `litRects`, which it outlines. */
 export function TourScrim({ litRects }: { litRects: readonly Rect[] }): ReactElement {
   const { width, height } = useWindowDimensions();
-  const openings = litRects
+  const cutoutsPath = litRects
     .map((rect) => createRoundedRectPath(expandRect(rect, OUTLINE_WIDTH / 2), radii.medium))
     .join('');
   return (
     <View aria-hidden style={styles.scrim}>
       <Svg width={width} height={height}>
         <Path
-          d={`M0 0H${width}V${height}H0Z${openings}`}
+          d={`M0 0H${width}V${height}H0Z${cutoutsPath}`}
           fillRule="evenodd"
           fill={colors.background}
           fillOpacity={0.84}
         />
-        <Path d={openings} fill="none" stroke={colors.text} strokeWidth={OUTLINE_WIDTH} />
+        <Path d={cutoutsPath} fill="none" stroke={colors.text} strokeWidth={OUTLINE_WIDTH} />
       </Svg>
     </View>
   );

@@ -44,6 +44,7 @@ export function PlayAlongBar({ rect }: { rect: Rect }): ReactElement {
         label="Stop"
         accessibilityLabel="Stop playing along"
         icon={Square}
+        isIconFilled
         rect={stopRect}
         onPress={player.closeRecording}
       />

@@ -55,7 +55,7 @@ export function splitIntoRows(rect: Rect, rowCount: number, gap: number): Rect[]
   }));
 }
 
-/** Hands out pieces from the edges of `bounds`, each followed by `gap`. */
+/** Allocates rectangles from the edges of `bounds`, each followed by `gap`. */
 export interface RectAllocator {
   takeTop: (height: number) => Rect;
   takeLeft: (width: number) => Rect;
@@ -67,27 +67,27 @@ export function createRectAllocator(bounds: Rect, gap: number): RectAllocator {
   let remainder = bounds;
   return {
     takeTop(height) {
-      const piece = { ...remainder, height };
+      const allocated = { ...remainder, height };
       remainder = {
         ...remainder,
         y: remainder.y + height + gap,
         height: remainder.height - height - gap,
       };
-      return piece;
+      return allocated;
     },
     takeLeft(width) {
-      const piece = { ...remainder, width };
+      const allocated = { ...remainder, width };
       remainder = {
         ...remainder,
         x: remainder.x + width + gap,
         width: remainder.width - width - gap,
       };
-      return piece;
+      return allocated;
     },
     takeRight(width) {
-      const piece = { ...remainder, x: getRight(remainder) - width, width };
+      const allocated = { ...remainder, x: getRight(remainder) - width, width };
       remainder = { ...remainder, width: remainder.width - width - gap };
-      return piece;
+      return allocated;
     },
     getRemainder: () => remainder,
   };

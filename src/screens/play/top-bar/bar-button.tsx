@@ -35,7 +35,7 @@ export function BarButton({
           aria-hidden
           size={label ? 15 : 20}
           color={color}
-          fill={label || isIconFilled ? color : 'none'}
+          fill={isIconFilled ? color : 'none'}
         />
       )}
       {label !== undefined && (

@@ -6,7 +6,7 @@ import { Text } from '../../../ui/text';
 import { colors, LARGE_FONT_SCALE, radii, spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { getSoundPalette, SoundPicture } from './sound-picture';
-import type { SoundSelection } from './sound-selection';
+import type { SoundSelection } from './use-sound-selection';
 
 const FAVORITE_PROGRAMS = [0, 4, 12, 19, 24, 40, 46, 56, 73, 81, 114, 65];
 

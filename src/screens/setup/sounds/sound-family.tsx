@@ -7,7 +7,7 @@ import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { colors, radii, spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
-import type { SoundSelection } from './sound-selection';
+import type { SoundSelection } from './use-sound-selection';
 
 interface SoundFamilyProps {
   family: ProgramFamily;

@@ -16,7 +16,7 @@ import { useServices } from '../../services-context';
 import { FavoriteSounds } from './favorite-sounds';
 import { searchSounds } from './search-sounds';
 import { SoundFamily } from './sound-family';
-import { useSoundSelection } from './sound-selection';
+import { useSoundSelection } from './use-sound-selection';
 
 const MAX_QUERY_LENGTH = 60;
 
