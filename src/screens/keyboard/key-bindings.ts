@@ -10,8 +10,8 @@ function getLetterCodes(letters: string): string[] {
 export const PAD_KEY_CODES = getLetterCodes('ZXCVBNM');
 /** Index 0 plays cell 0. */
 export const LOW_STRIP_KEY_CODES = getLetterCodes('ASDFGHJKL');
-/** The same cells an octave up. */
-export const HIGH_STRIP_KEY_CODES = getLetterCodes('QWERTYUIO');
+/** The same cells an octave up, as far as the last cell of the longest strip. */
+export const HIGH_STRIP_KEY_CODES = getLetterCodes('QWERTYUI');
 
 export type KeyCommand =
   | 'toggleRecording'

@@ -1,6 +1,7 @@
 import { createFakePlatform } from '../../../test/fakes/fake-platform';
 import { createServices } from '../../services/create-services';
 import type { KeyPress } from '../../services/keyboard';
+import { HIGH_STRIP_KEY_CODES, LOW_STRIP_KEY_CODES } from './key-bindings';
 import { createKeyHandlers } from './key-handlers';
 
 async function createKeyboardFixture() {
@@ -31,7 +32,6 @@ test.each([
   ['KeyL', [74]],
   ['KeyQ', [72]],
   ['KeyI', [84]],
-  ['KeyO', []],
   ['KeyV', [65, 69, 72]],
   ['KeyM', [71, 74, 77]],
 ])('%s plays %p', async (code, expectedNotes) => {
@@ -40,6 +40,26 @@ test.each([
   pressKey(code);
 
   expect(getStartedNotes()).toEqual(expectedNotes);
+});
+
+test.each([...LOW_STRIP_KEY_CODES, ...HIGH_STRIP_KEY_CODES])(
+  'the listed strip key %s plays a note',
+  async (code) => {
+    const { pressKey, getStartedNotes } = await createKeyboardFixture();
+
+    pressKey(code);
+
+    expect(getStartedNotes()).toHaveLength(1);
+  },
+);
+
+test('a key beyond the end of a one-octave strip plays nothing', async () => {
+  const { pressKey, settings, getStartedNotes } = await createKeyboardFixture();
+  settings.updateSettings({ stripOctaveCount: 1 });
+
+  pressKey('KeyL');
+
+  expect(getStartedNotes()).toEqual([]);
 });
 
 test('the Q row is an octave above the A row in a five-note scale too', async () => {
@@ -54,7 +74,6 @@ test('the Q row is an octave above the A row in a five-note scale too', async ()
 
 test.each([
   ['ArrowUp', {}, { inversion: 1 }],
-  ['ArrowDown', {}, { inversion: 0 }],
   ['ArrowRight', {}, { voicing: 'open' }],
   ['ArrowLeft', {}, { voicing: 'spread' }],
   ['KeyV', { isShiftDown: true }, { voicing: 'open' }],
@@ -65,6 +84,15 @@ test.each([
   pressKey(code, options);
 
   expect(settings.getSettings()).toMatchObject(expectedSettings);
+});
+
+test('ArrowDown lowers the inversion', async () => {
+  const { pressKey, settings } = await createKeyboardFixture();
+  settings.updateSettings({ inversion: 2 });
+
+  pressKey('ArrowDown');
+
+  expect(settings.getSettings().inversion).toBe(1);
 });
 
 test('Space starts a recording', async () => {
