@@ -16,9 +16,9 @@ afterEach(() => jest.restoreAllMocks());
 describe('a sheet that throws while rendering', () => {
   async function openFailingSheet() {
     const app = await renderPlay();
-    const failure = jest.spyOn(tempoSection, 'TempoSection').mockImplementation(throwRenderError);
+    const renderSpy = jest.spyOn(tempoSection, 'TempoSection').mockImplementation(throwRenderError);
     await app.tapView('setup-button');
-    return { ...app, failure };
+    return { ...app, renderSpy };
   }
 
   test('leaves Play playable', async () => {
@@ -38,8 +38,8 @@ describe('a sheet that throws while rendering', () => {
   });
 
   test('opens on Try again', async () => {
-    const { failure } = await openFailingSheet();
-    failure.mockRestore();
+    const { renderSpy } = await openFailingSheet();
+    renderSpy.mockRestore();
 
     await pressControl('retry-button');
 
@@ -49,11 +49,11 @@ describe('a sheet that throws while rendering', () => {
 
 describe('when Play throws while rendering', () => {
   async function failPlayRender() {
-    const failure = jest
+    const renderSpy = jest
       .spyOn(playLayout, 'computePlayLayout')
       .mockImplementation(throwRenderError);
     await act(async () => setWindowSize(PORTRAIT_PHONE));
-    return failure;
+    return renderSpy;
   }
 
   test('a latched chord ends', async () => {
@@ -79,8 +79,8 @@ describe('when Play throws while rendering', () => {
 
   test('Try again shows Play', async () => {
     await renderPlay();
-    const failure = await failPlayRender();
-    failure.mockRestore();
+    const renderSpy = await failPlayRender();
+    renderSpy.mockRestore();
 
     await pressControl('retry-button');
 

@@ -24,18 +24,31 @@ test.each([
   },
 );
 
-test('when the system cancels nine fingers, every note ends and modulation is 0', async () => {
-  const app = await renderPlay();
-  for (let cellIndex = 0; cellIndex < 9; cellIndex += 1)
-    await app.pressFinger(`strip-cell-${cellIndex}`);
-  expect(app.getSoundingNotes()).toHaveLength(9);
+describe('when the system cancels nine fingers', () => {
+  async function holdNineCells() {
+    const app = await renderPlay();
+    for (let cellIndex = 0; cellIndex < 9; cellIndex += 1)
+      await app.pressFinger(`strip-cell-${cellIndex}`);
+    return app;
+  }
 
-  await app.cancelAllTouches();
+  test('every note ends', async () => {
+    const app = await holdNineCells();
+    expect(app.getSoundingNotes()).toHaveLength(9);
 
-  const modulationEvents = app.services.eventHistory
-    .getEvents()
-    .filter((event) => event.type === 'modulation');
-  expect([app.getSoundingNotes(), modulationEvents.at(-1)?.value]).toEqual([[], 0]);
+    await app.cancelAllTouches();
+
+    expect(app.getSoundingNotes()).toEqual([]);
+  });
+
+  test('modulation returns to 0', async () => {
+    const app = await holdNineCells();
+
+    await app.cancelAllTouches();
+
+    const events = app.services.eventHistory.getEvents();
+    expect(events.findLast(({ type }) => type === 'modulation')).toMatchObject({ value: 0 });
+  });
 });
 
 test('ten fingers work at once across the strip, a pad and a button', async () => {

@@ -80,24 +80,47 @@ test('Loop starts the recording again', async () => {
   expect(app.audio.getStartedNotes().map(({ note }) => note)).toEqual([63, 70, 63]);
 });
 
-test('Play along returns to Play, in the recording’s key, with the loop running', async () => {
-  const app = await startPlayback();
+describe('Play along', () => {
+  async function startPlayAlong() {
+    const app = await startPlayback();
+    await pressControl('play-along-button');
+    await app.advanceByMs(200);
+    return app;
+  }
 
-  await pressControl('play-along-button');
-  await app.advanceByMs(4200);
+  test('returns to Play', async () => {
+    await startPlayAlong();
 
-  expect(screen.queryByTestId('recordings-screen')).toBeNull();
-  expect(screen.getByTestId('strip-cell-0')).toHaveAccessibleName(/^E flat, degree 1/);
-  expect(getSoundingNotes(app)).toEqual([63]);
-});
+    expect(screen.queryByTestId('recordings-screen')).toBeNull();
+  });
 
-test('Stop on Play ends the loop and gives the user’s key back', async () => {
-  const app = await startPlayback();
-  await pressControl('play-along-button');
-  await app.advanceByMs(200);
+  test('sets the recording’s key', async () => {
+    await startPlayAlong();
 
-  await createTouchscreen().tapView('play-along-stop-button');
+    expect(screen.getByTestId('strip-cell-0')).toHaveAccessibleName(/^E flat, degree 1/);
+  });
 
-  expect(screen.getByTestId('strip-cell-0')).toHaveAccessibleName(/^C, degree 1/);
-  expect(getSoundingNotes(app)).toEqual([]);
+  test('loops the recording', async () => {
+    const app = await startPlayAlong();
+
+    await app.advanceByMs(4000);
+
+    expect(getSoundingNotes(app)).toEqual([63]);
+  });
+
+  test('ends with Stop on Play', async () => {
+    const app = await startPlayAlong();
+
+    await createTouchscreen().tapView('play-along-stop-button');
+
+    expect(getSoundingNotes(app)).toEqual([]);
+  });
+
+  test('restores the user’s key when it ends', async () => {
+    await startPlayAlong();
+
+    await createTouchscreen().tapView('play-along-stop-button');
+
+    expect(screen.getByTestId('strip-cell-0')).toHaveAccessibleName(/^C, degree 1/);
+  });
 });

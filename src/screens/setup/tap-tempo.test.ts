@@ -1,24 +1,24 @@
 import { createTapTempo } from './tap-tempo';
 
-function tapAt(timesMs) {
+function addTaps(timesMs) {
   const tapTempo = createTapTempo();
   return timesMs.map((timeMs) => tapTempo.addTap(timeMs));
 }
 
 test('gives a tempo from the second tap on', () => {
-  expect(tapAt([0, 600, 1200])).toEqual([null, 100, 100]);
+  expect(addTaps([0, 600, 1200])).toEqual([null, 100, 100]);
 });
 
 test('averages uneven taps', () => {
-  expect(tapAt([0, 480, 1030, 1500]).at(-1)).toBe(120);
+  expect(addTaps([0, 480, 1030, 1500]).at(-1)).toBe(120);
 });
 
-test('follows a new speed after five more taps', () => {
-  expect(tapAt([0, 1000, 2000, 2400, 2800, 3200, 3600, 4000]).at(-1)).toBe(150);
+test('follows a new tempo after five more taps', () => {
+  expect(addTaps([0, 1000, 2000, 2400, 2800, 3200, 3600, 4000]).at(-1)).toBe(150);
 });
 
 test('starts a new series after a pause of over 2 s', () => {
-  expect(tapAt([0, 500, 2501, 3501])).toEqual([null, 120, null, 60]);
+  expect(addTaps([0, 500, 2501, 3501])).toEqual([null, 120, null, 60]);
 });
 
 test.each([
@@ -26,5 +26,5 @@ test.each([
   [100, 240],
   [1900, 40],
 ])('clamps taps %i ms apart to %i BPM', (intervalMs, expectedBpm) => {
-  expect(tapAt([0, intervalMs]).at(-1)).toBe(expectedBpm);
+  expect(addTaps([0, intervalMs]).at(-1)).toBe(expectedBpm);
 });

@@ -24,6 +24,11 @@ test('lists a guest’s name, instrument and latency', async () => {
   await app.advanceByMs(1500);
 
   expect(screen.getByTestId('guest-row')).toHaveTextContent(/Blue Fox.*Nylon Guitar.*1\sms/);
+});
+
+test('Play’s button counts the guests', async () => {
+  await renderJam();
+
   expect(getIndicatorLabel()).toBe('Connections, hosting 1 guest');
 });
 

@@ -22,10 +22,15 @@ async function renderHeldChord() {
   return app;
 }
 
-test('plays a listed computer, and sounds here too', async () => {
+test('plays a listed computer', async () => {
   const app = await renderHeldChord();
 
   expect(app.computer.getSoundingNotes()).toEqual([60, 64, 67]);
+});
+
+test('also sounds on this device by default', async () => {
+  const app = await renderHeldChord();
+
   expect(app.getSoundingNotes()).toEqual([60, 64, 67]);
 });
 
@@ -36,6 +41,13 @@ test('shows the name and latency of a computer that invited this device', async 
   await app.advanceByMs();
 
   expect(screen.getByTestId('midi-connected')).toHaveTextContent(/Studio.*Connected.*1\sms/);
+});
+
+test('Play’s button names the connected computer', async () => {
+  const app = await renderComputerList();
+
+  await app.pressControl('computer-row');
+
   expect(getIndicatorLabel()).toBe('Connections, sending MIDI to Studio');
 });
 
