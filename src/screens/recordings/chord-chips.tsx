@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
-import { buildChord, formatNumeral } from '../../theory/chords';
-import { Numeral } from '../../ui/numeral';
+import { buildChord } from '../../theory/chords';
+import { formatNumeralLabel, Numeral } from '../../ui/numeral';
 import { Text } from '../../ui/text';
 import { colors, getDegreePalette, radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -35,7 +35,7 @@ export function ChordChips(): ReactElement | null {
           <Touchable
             key={offset}
             testID={isCurrent ? 'current-chord' : undefined}
-            accessibilityLabel={`${formatNumeral(chord)} ${chord.symbol}, ${chord.description}`}
+            accessibilityLabel={`${formatNumeralLabel(chord)} ${chord.symbol}, ${chord.description}`}
             accessibilityHint="Moves the playhead to this chord"
             onPress={() => player.seekTo(timeMs)}
             style={[styles.chip, { backgroundColor: isCurrent ? palette.vivid : palette.tint }]}

@@ -35,7 +35,7 @@ export function SoundsScreen(): ReactElement {
           testID="bank-failed-notice"
           icon={TriangleAlert}
           title="The sounds couldn’t load"
-          message="Every instrument plays a plain tone for now. Close the app and open it again."
+          message="You hear a plain tone for now. Pick your sound again to retry."
         />
       )}
       <FavoriteSounds selection={selection} />
