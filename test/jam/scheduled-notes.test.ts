@@ -54,6 +54,22 @@ describe('scheduled notes', () => {
     expect(host.sound.getSoundingNotes()).toEqual([]);
   });
 
+  test('sound until a cancellation arrives that was sent just before their start', async () => {
+    const { host, guest, advanceByMs, setLinkModel } = await createJam();
+    setLinkModel(() => [30]);
+    const startTimeMs = host.clock.getTimeMs() + 500;
+    const cancelNote = guest.scheduleNote(67, 500, 225);
+    await advanceByMs(490);
+
+    cancelNote();
+    await advanceByMs(1000);
+
+    expect(host.sound.events).toMatchObject([
+      { type: 'noteOn', timeMs: startTimeMs },
+      { type: 'noteOff', timeMs: startTimeMs + 20 },
+    ]);
+  });
+
   test('play on arrival when they are late', async () => {
     const { host, guest, advanceByMs, setLinkModel } = await createJam();
     setLinkModel(() => [120]);

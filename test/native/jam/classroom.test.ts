@@ -3,7 +3,7 @@ import { createBurstLossLink, createIndependentLossLink } from '../../jam/link-m
 
 const DURATION_MS = 30 * 60_000;
 const TIMEOUT_MS = 15 * 60_000;
-/** A player holds nothing longer than 3 s, and the host gives up on a silent guest in 1.5 s. */
+/** A player holds nothing longer than 3 s, and the host's heartbeat timeout is 1.5 s. */
 const MAX_NOTE_LENGTH_MS = 4600;
 
 describe.each([
@@ -21,7 +21,7 @@ describe.each([
     expect(result.joinedGuestCount).toBe(8);
   });
 
-  test('leave no stuck note, at the end or on the way', () => {
+  test('leave no stuck note, during the run or at its end', () => {
     expect(result.stuckNoteCount).toBe(0);
     expect(result.longestNoteMs).toBeLessThan(MAX_NOTE_LENGTH_MS);
   });
@@ -33,6 +33,10 @@ describe.each([
       expect(result[part].missedRatio).toBeLessThan(maxMissedRatio);
     },
   );
+
+  test.each(['strip', 'chord'] as const)('sound under 2%% extra %s notes', (part) => {
+    expect(result[part].extraRatio).toBeLessThan(0.02);
+  });
 
   test('keep the host’s beat within 5 ms at p95', () => {
     expect(result.beatErrorP95Ms).toBeLessThan(5);
