@@ -1,11 +1,13 @@
 import type { Datagram, NetworkPlatform } from '../../src/network/network-platform';
 
 const POLL_INTERVAL_MS = 5;
+/** Far above any stall of a busy machine, and below the test timeout, which names no condition. */
+const TIMEOUT_MS = 60_000;
 
-export async function waitUntil(isDone: () => boolean | Promise<boolean>, timeoutMs = 4000) {
-  const deadlineMs = Date.now() + timeoutMs;
+export async function waitUntil(isDone: () => boolean | Promise<boolean>) {
+  const deadlineMs = Date.now() + TIMEOUT_MS;
   while (!(await isDone())) {
-    if (Date.now() > deadlineMs) throw new Error(`Not true after ${timeoutMs} ms: ${isDone}`);
+    if (Date.now() > deadlineMs) throw new Error(`Timeout of ${TIMEOUT_MS} ms for ${isDone}`);
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
   }
 }

@@ -23,3 +23,23 @@ export async function startAvahi(host: NetworkNamespace): Promise<void> {
   );
   await waitForOutput(avahi.stderr, /Server startup complete/);
 }
+
+/** avahi-browse writes a byte outside ASCII letters and digits as a backslash and 3 digits. */
+function unescapeAvahiText(text: string) {
+  const bytes = text.replace(/\\(\d{3})/g, (_match, code) => String.fromCharCode(Number(code)));
+  return Buffer.from(bytes, 'latin1').toString();
+}
+
+/**
+ * Waits until avahi on `host` has resolved a service of `serviceType`. avahi reports only the first
+ * address record that it gets, so `address` is predictable only for a host with one address.
+ */
+export async function resolveService(host: NetworkNamespace, serviceType: string) {
+  const resolvedLinePattern = /^=;eth0;IPv4;(.*)\n/m;
+  const browser = host.startProcess('avahi-browse', '--parsable', '--resolve', serviceType);
+  const [, fields] = resolvedLinePattern.exec(
+    await waitForOutput(browser.stdout, resolvedLinePattern),
+  );
+  const [name, , , , address, port, txt] = unescapeAvahiText(fields).split(';');
+  return { name, address, port: Number(port), txt };
+}

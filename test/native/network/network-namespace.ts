@@ -24,24 +24,24 @@ async function killProcess(child: ChildProcessWithoutNullStreams): Promise<void>
 /**
  * Creates a network namespace with only loopback, and a private /run. Needs root.
  *
- * It has no name: it lasts while a process is in it, and each of those dies with this process.
+ * It has no name: it lasts while a process is in it, and each of those is killed with this process.
  * So parallel runs cannot collide, and a killed run leaves nothing behind.
  */
 export async function createNetworkNamespace(): Promise<NetworkNamespace> {
-  const holder = spawn('unshare', ['--net', '--mount', 'sh', '-c', SET_UP_SCRIPT]);
+  const initialProcess = spawn('unshare', ['--net', '--mount', 'sh', '-c', SET_UP_SCRIPT]);
   await new Promise((resolve, reject) => {
-    holder.stdout.once('data', resolve);
-    holder.stderr.once('data', (text) => reject(new Error(`unshare failed: ${text}`)));
-    holder.once('error', reject);
+    initialProcess.stdout.once('data', resolve);
+    initialProcess.stderr.once('data', (text) => reject(new Error(`unshare failed: ${text}`)));
+    initialProcess.once('error', reject);
   });
-  const children = [holder];
+  const children = [initialProcess];
   const nsenterArgs = [
-    ...[`--target=${holder.pid}`, '--net', '--mount', `--wdns=${process.cwd()}`],
+    ...[`--target=${initialProcess.pid}`, '--net', '--mount', `--wdns=${process.cwd()}`],
     ...['setpriv', '--pdeathsig', 'KILL'],
   ];
 
   return {
-    processId: Number(holder.pid),
+    processId: Number(initialProcess.pid),
     commandPrefix: ['nsenter', ...nsenterArgs],
     async runCommand(...command) {
       const result = promisify(execFile)('nsenter', [...nsenterArgs, ...command], {

@@ -1,3 +1,4 @@
+import nativeJestConfig from '../../../jest.native.config';
 import { openRecordingSocket } from '../../contracts/socket-recorder';
 import { startRemotePlatform } from './remote-platform';
 import { createVirtualNetwork, type VirtualHost, type VirtualNetwork } from './virtual-network';
@@ -18,6 +19,7 @@ async function openRemoteSocket(socketHost: VirtualHost) {
 
 test('passes the socket contract', async () => {
   const config = {
+    ...nativeJestConfig,
     rootDir: process.cwd(),
     roots: [__dirname],
     testMatch: ['**/node-socket.namespace-suite.ts'],

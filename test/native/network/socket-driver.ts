@@ -37,7 +37,7 @@ export function startSocketDriver(host: NetworkNamespace) {
       if (done) throw new Error(`The driver exited at "${command}": ${await sanitizerReport}`);
       return JSON.parse(value);
     },
-    async stop() {
+    async stopDriver() {
       child.stdin.end();
       const [exitCode] = await exit;
       return { exitCode, sanitizerReport: await sanitizerReport };

@@ -28,7 +28,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   peer.closeSocket();
-  expect(await driver.stop()).toEqual({ exitCode: 0, sanitizerReport: '' });
+  expect(await driver.stopDriver()).toEqual({ exitCode: 0, sanitizerReport: '' });
 });
 
 function sendFromPeer(text: string, address = host.ipv4Address) {
@@ -105,6 +105,7 @@ test('keeps only the newest 1,024 datagrams', async () => {
 
 test('signals once for any number of queued datagrams', async () => {
   await sendSequence(100);
+  await waitUntilReadable();
 
   expect(await driver.runCommand('status')).toMatchObject({ readableCount: 1 });
 });

@@ -1,3 +1,4 @@
+import { waitUntil } from '../../contracts/socket-recorder';
 import { createNetworkNamespace, type NetworkNamespace } from './network-namespace';
 
 export interface VirtualHost extends NetworkNamespace {
@@ -14,6 +15,13 @@ export interface VirtualNetwork {
 
 function runIpCommands(namespace: NetworkNamespace, commands: string[]): Promise<string> {
   return namespace.runCommand('sh', '-ec', commands.map((command) => `ip ${command}`).join('\n'));
+}
+
+function waitForLinkState(namespace: NetworkNamespace, interfaceName: string, state: string) {
+  return waitUntil(async () => {
+    const details = await namespace.runCommand('ip', '-details', 'link', 'show', interfaceName);
+    return details.includes(`state ${state}`);
+  });
 }
 
 /** A local network of namespaces around a bridge, with no link to the machine's own network. */
@@ -39,16 +47,18 @@ export async function createVirtualNetwork(): Promise<VirtualNetwork> {
         'link set eth0 up',
         'route add 224.0.0.0/4 dev eth0',
       ]);
-      // The kernel reports the carrier up to a second later, and Node lists no address before that.
-      await host.runCommand(
-        'sh',
-        '-c',
-        'until ip link show eth0 | grep -q "state UP"; do sleep 0.05; done',
-      );
+      // The kernel reports each end's carrier up to a second later. Until then, Node lists no
+      // address and the bridge drops every frame.
+      await waitForLinkState(host, 'eth0', 'UP');
+      await waitForLinkState(bridge, `port${hostNumber}`, 'forwarding');
       return { ...host, ipv4Address, linkLocalAddress: `${linkLocalAddress}%eth0` };
     },
     async destroy() {
       await Promise.all(namespaces.map((namespace) => namespace.destroy()));
     },
   };
+}
+
+export function removeIpv6Addresses(host: VirtualHost) {
+  return runIpCommands(host, ['-6 address flush dev eth0']);
 }

@@ -1,6 +1,5 @@
-import { startAvahi } from '../network/avahi';
-import { createVirtualNetwork } from '../network/virtual-network';
-import { waitForOutput } from '../network/wait-for-output';
+import { resolveService, startAvahi } from '../network/avahi';
+import { createVirtualNetwork, removeIpv6Addresses } from '../network/virtual-network';
 import { startPeer, startSender } from './participants';
 
 const SERVICE_TYPE = '_apple-midi._udp';
@@ -14,29 +13,23 @@ beforeEach(async () => {
   network = await createVirtualNetwork();
   phoneHost = await network.addHost();
   computerHost = await network.addHost();
+  await removeIpv6Addresses(phoneHost);
   [sender] = await Promise.all([startSender(phoneHost), startAvahi(computerHost)]);
 });
 afterEach(() => network.destroy());
 
-function startBrowser() {
-  return computerHost.startProcess('avahi-browse', '--parsable', '--resolve', SERVICE_TYPE);
-}
-
 test('avahi resolves the name, address and control port', async () => {
-  const resolvedLine = /^=;eth0;IPv4;.*\n/m;
-
-  const output = await waitForOutput(startBrowser().stdout, resolvedLine);
-
-  const [, , , name, , , , address, port] = output.match(resolvedLine)[0].split(';');
-  // avahi escapes the apostrophe and the space as decimal codes.
-  expect(name).toBe('Zoe\\039s\\032Fox');
-  expect([phoneHost.ipv4Address, phoneHost.linkLocalAddress.split('%')[0]]).toContain(address);
-  expect(port).toBe('5004');
+  expect(await resolveService(computerHost, SERVICE_TYPE)).toMatchObject({
+    name: "Zoe's Fox",
+    address: phoneHost.ipv4Address,
+    port: 5004,
+  });
 });
 
 test('lists only the computer that avahi publishes, and connects to it', async () => {
   await startPeer(computerHost);
-  await waitForOutput(startBrowser().stdout, /^=;/m);
+  // The sender's own advertisement is on the network from here on.
+  await resolveService(computerHost, SERVICE_TYPE);
 
   computerHost.startProcess('avahi-publish', '--service', 'Studio', SERVICE_TYPE, '5004');
   const { computers } = await sender.waitForState((state) =>
