@@ -8,7 +8,7 @@ import { encodeSessionPacket, type ClockPacket } from './session-packets';
 /** All Notes Off is not in the journal, so it is repeated at these delays, to outlast a burst. */
 const ALL_NOTES_OFF_REPEAT_DELAYS_MS = [50, 100, 200];
 /** `BY` uses the other port, and would overtake the last packets if it were sent with them. */
-const DRAIN_DURATION_MS = 250;
+export const DRAIN_DURATION_MS = 250;
 
 /** The data port's side of a session: clock synchronisation and the MIDI stream. */
 export interface DataLink {

@@ -7,7 +7,7 @@ const FIELDS = {
   protocols: 'frame.protocols',
   source: 'ip.src',
   destinationPort: 'udp.dstport',
-  problems: '_ws.expert.message',
+  expertMessages: '_ws.expert.message',
   command: 'applemidi.command',
   clockCount: 'applemidi.count',
   name: 'applemidi.name',
@@ -31,7 +31,7 @@ interface TsharkRecord {
   layers?: Record<string, string[]>;
 }
 
-function toPacket({ layers = {} }: TsharkRecord) {
+function parseRecord({ layers = {} }: TsharkRecord) {
   const entries = Object.entries(FIELDS).map(([name, field]) => [
     name,
     layers[field.replaceAll('.', '_')] ?? [],
@@ -57,11 +57,11 @@ export async function startCapture(host: VirtualHost, remoteHost: VirtualHost) {
 
   return {
     waitForPacket: (isMatch: (packet: DecodedPacket) => unknown) =>
-      waitForRecord((record) => isMatch(toPacket(record))),
+      waitForRecord((record) => isMatch(parseRecord(record))),
     getPackets: () =>
       records
         .filter((record) => record.layers)
-        .map(toPacket)
+        .map(parseRecord)
         .filter((packet) => Number(packet.destinationPort) !== DISCARD_PORT),
   };
 }

@@ -1,8 +1,10 @@
 import type { MidiSenderState } from '../../../src/network/rtp-midi/midi-sender-types';
+import { waitUntil } from '../../contracts/socket-recorder';
 import type { VirtualHost } from '../network/virtual-network';
 import { readJsonLines } from './process-output';
 
-type PeerEvent = { type: 'ready' } | { type: 'midi'; hex: string } | { type: 'ended' };
+type PeerEvent =
+  { type: 'ready' } | { type: 'midi'; hex: string } | { type: 'ended'; peerName: string };
 
 function startScript(host: VirtualHost, scriptPath: string, ...args: string[]) {
   return host.startProcess(process.execPath, '--import=tsx', scriptPath, ...args);
@@ -17,7 +19,7 @@ export async function startSender(host: VirtualHost) {
     waitForState,
     waitForConnection: async () =>
       (await waitForState((state) => state.connection.status === 'connected')).connection,
-    /** Each request is a handler's name and its arguments. They run with no timer between them. */
+    /** Each request is a handler's name and its arguments. */
     sendRequests(...requests: [string, ...unknown[]][]) {
       child.stdin.write(`${JSON.stringify(requests)}\n`);
     },
@@ -29,13 +31,17 @@ export async function startPeer(host: VirtualHost, ipVersion: 4 | 6 = 4) {
   const { records, waitForRecord } = readJsonLines<PeerEvent>(child);
   await waitForRecord((event) => event.type === 'ready');
 
+  const getMessages = () => records.flatMap((event) => (event.type === 'midi' ? [event.hex] : []));
+
   return {
     sendInvitation(address: string) {
       child.stdin.write(`${JSON.stringify({ address, port: 5004 })}\n`);
     },
-    getMessages: () => records.flatMap((event) => (event.type === 'midi' ? [event.hex] : [])),
-    waitForMessage: (hex: string) =>
-      waitForRecord((event) => event.type === 'midi' && event.hex === hex),
+    /** Resolves with every MIDI message so far, once there are at least `count`. */
+    async waitForMessages(count: number) {
+      await waitUntil(() => getMessages().length >= count);
+      return getMessages();
+    },
     waitForSessionEnd: () => waitForRecord((event) => event.type === 'ended'),
   };
 }

@@ -14,6 +14,9 @@ session.on('ready', () => printEvent({ type: 'ready' }));
 session.on('message', (_deltaTime, octets) =>
   printEvent({ type: 'midi', hex: octets.toString('hex').match(/../g).join(' ') }),
 );
-session.on('streamRemoved', () => printEvent({ type: 'ended' }));
+// rtpmidi keeps the name's terminating NUL.
+session.on('streamRemoved', ({ stream }) =>
+  printEvent({ type: 'ended', peerName: stream.name.replace('\0', '') }),
+);
 session.start();
 createInterface(process.stdin).on('line', (line) => session.connect(JSON.parse(line)));

@@ -2,17 +2,17 @@ import type { ChildProcessWithoutNullStreams } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-interface ProcessOutput<Record> {
-  records: Record[];
+interface ProcessOutput<OutputRecord> {
+  records: OutputRecord[];
   /** Resolves with the first record, past or future, that matches. Rejects if the process exits. */
-  waitForRecord: (isMatch: (record: Record) => unknown) => Promise<Record>;
+  waitForRecord: (isMatch: (record: OutputRecord) => unknown) => Promise<OutputRecord>;
 }
 
 /** Collects the lines of `child` that are JSON objects. Other lines are a library's log. */
-export function readJsonLines<Record>(
+export function readJsonLines<OutputRecord>(
   child: ChildProcessWithoutNullStreams,
-): ProcessOutput<Record> {
-  const records: Record[] = [];
+): ProcessOutput<OutputRecord> {
+  const records: OutputRecord[] = [];
   const changes = new EventEmitter();
   let errorOutput = '';
   let hasClosed = false;

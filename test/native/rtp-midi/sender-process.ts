@@ -1,4 +1,5 @@
-// Runs the MIDI sender on real sockets. It prints its state after each change, and obeys requests.
+// Runs the MIDI sender on real sockets. It prints its state after each change, and runs requests.
+// Its time advances only on request, so a stalled peer causes no timeout, retry or reordering.
 import { createInterface } from 'node:readline';
 import { subscribe } from 'valtio/vanilla';
 import { createNodeNetworkPlatform } from '../../../desktop/node/network/node-network-platform';
@@ -8,17 +9,22 @@ import { createSystemClock } from '../../../src/timing/clock';
 import { createScheduler } from '../../../src/timing/scheduler';
 import { createNotePlayer } from '../../connections/note-player';
 import { SILENT_OUTPUT } from '../../fakes/event-log';
+import { createFakeClock } from '../../fakes/fake-clock';
+import { createSeededRandom } from '../../fakes/seeded-random';
 
-const clock = createSystemClock();
+const clock = createFakeClock();
 const scheduler = createScheduler(clock, SILENT_OUTPUT);
 const settings = createSettingsStore();
 settings.updateSettings({ deviceName: 'Zoë’s Fox 🎹' });
-const network = createNodeNetworkPlatform(clock);
-const sender = startMidiSender({ network, clock, random: Math.random, scheduler, settings });
+// mDNS queries need real timers, and datagrams need the sender's time.
+const network = createNodeNetworkPlatform({ ...createSystemClock(), getTimeMs: clock.getTimeMs });
+const random = createSeededRandom(1);
+const sender = startMidiSender({ network, clock, random, scheduler, settings });
 const player = createNotePlayer(clock, scheduler);
 const releasesByNote = new Map();
 
 const requestHandlers = {
+  advanceByMs: clock.advanceByMs,
   connectToAddress: sender.connectToAddress,
   connectToFirstComputer: () => sender.connectToComputer(sender.state.computers[0]),
   stopSender: sender.stopSender,

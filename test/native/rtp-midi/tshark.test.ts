@@ -1,3 +1,4 @@
+import { DRAIN_DURATION_MS } from '../../../src/network/rtp-midi/data-link';
 import { createSeededRandom } from '../../fakes/seeded-random';
 import { createVirtualNetwork } from '../network/virtual-network';
 import { startCapture } from './packet-capture';
@@ -76,8 +77,7 @@ beforeAll(async () => {
   );
 
   sender.sendRequests(...createNoteRequests(), ['setProgram', 73], ['setModulation', 99]);
-  await capture.waitForPacket(({ controllerValues }) => Number(controllerValues) === 99);
-  sender.sendRequests(['stopSender']);
+  sender.sendRequests(['advanceByMs', 100], ['stopSender'], ['advanceByMs', DRAIN_DURATION_MS]);
   await capture.waitForPacket((packet) => getCommandName(packet) === 'BY');
 
   senderPackets = capture.getPackets().filter(({ source }) => source[0] === phoneHost.ipv4Address);
@@ -89,7 +89,7 @@ test('decodes every packet of the sender with no malformed one', () => {
   const protocols = senderPackets.map((packet) => packet.protocols[0].split(':').at(-1));
 
   expect(new Set(protocols)).toEqual(new Set(['applemidi', 'rtpmidi']));
-  expect(senderPackets.flatMap((packet) => packet.problems)).toEqual([]);
+  expect(senderPackets.flatMap((packet) => packet.expertMessages)).toEqual([]);
 });
 
 test('decodes the session: invitations on both ports, the clock exchange and BY', () => {
@@ -100,6 +100,9 @@ test('decodes the session: invitations on both ports, the clock exchange and BY'
   expect(new Set(steps)).toEqual(
     new Set(['IN 5004', 'IN 5005', 'CK0 5005', 'CK1 5005', 'CK2 5005', 'BY 5004']),
   );
+});
+
+test('decodes the non-ASCII name in the invitation', () => {
   expect(senderPackets[0].name).toEqual(['Zoë’s Fox 🎹']);
 });
 
