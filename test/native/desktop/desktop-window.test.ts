@@ -1,26 +1,19 @@
 import { once } from 'node:events';
-import { existsSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { DESKTOP_URL } from '../../../desktop/node/desktop-address';
+import { waitUntil } from '../../contracts/socket-recorder';
 import { createNetworkNamespace } from '../network/network-namespace';
 import { waitForOutput } from '../network/wait-for-output';
+import { DESKTOP_COMMAND, DESKTOP_START_TIMEOUT_MS } from './desktop-command';
+import { fetchText } from './fetch-text';
 
-const BUILD_TIMEOUT_MS = 10 * 60_000;
-const DESKTOP_COMMAND = [
-  'env',
-  '--unset=NODE_ENV',
-  process.execPath,
-  '--import=tsx',
-  'desktop/node/main.ts',
-];
+/** In the namespace's private /run, so no removal races with a browser that is still writing. */
+const DATA_DIRECTORY = '/run/data';
 
 let namespace;
-let displayServer;
 let display;
-let dataDirectory;
 
 function startDesktop(...environment) {
-  const variables = [`DISPLAY=${display}`, 'WAYLAND_DISPLAY=', `XDG_DATA_HOME=${dataDirectory}`];
+  const variables = [`DISPLAY=${display}`, 'WAYLAND_DISPLAY=', `XDG_DATA_HOME=${DATA_DIRECTORY}`];
   return namespace.startProcess('env', ...variables, ...environment, ...DESKTOP_COMMAND);
 }
 
@@ -39,26 +32,15 @@ async function waitForWindow() {
   return windowId.trim();
 }
 
-async function stopProcess(child) {
-  child.kill();
-  await once(child, 'exit');
-}
-
-function fetchPage() {
-  const script = "fetch('http://127.0.0.1:47321').then((page) => page.text()).then(console.log)";
-  return namespace.runCommand(process.execPath, '--eval', script);
-}
-
 beforeAll(async () => {
   const buildNamespace = await createNetworkNamespace();
   const desktop = buildNamespace.startProcess(...DESKTOP_COMMAND, '--no-window');
   await waitForOutput(desktop.stdout, /Desktop app/).finally(buildNamespace.destroy);
-}, BUILD_TIMEOUT_MS);
+}, DESKTOP_START_TIMEOUT_MS);
 
 beforeEach(async () => {
-  dataDirectory = mkdtempSync(path.join(tmpdir(), 'desktop-window-'));
   namespace = await createNetworkNamespace();
-  displayServer = namespace.startProcess(
+  const displayServer = namespace.startProcess(
     'Xvfb',
     '-displayfd',
     '1',
@@ -69,29 +51,28 @@ beforeEach(async () => {
   display = `:${(await waitForOutput(displayServer.stdout, /\d+\n/)).trim()}`;
 });
 
-afterEach(async () => {
-  await stopProcess(displayServer);
-  await namespace.destroy();
-  rmSync(dataDirectory, { recursive: true, maxRetries: 10 });
-});
+afterEach(() => namespace.destroy());
 
 test('opens a window with a profile of its own', async () => {
   startDesktop();
 
   await waitForWindow();
 
-  expect(existsSync(path.join(dataDirectory, 'music-instrument-theory/browser-profile'))).toBe(
-    true,
-  );
+  const fileNames = await namespace.runCommand('ls', `${DATA_DIRECTORY}/music-instrument-theory`);
+  expect(fileNames).toBe('browser-profile\n');
 });
 
 test('exits when the window closes', async () => {
   const desktop = startDesktop();
-  const exit = once(desktop, 'exit');
+  await runXdotool('windowfocus', '--sync', await waitForWindow());
 
-  await runXdotool('windowfocus', '--sync', await waitForWindow(), 'key', 'ctrl+w');
+  // Nothing signals when the new window handles input, so the key is repeated.
+  await waitUntil(async () => {
+    await runXdotool('key', 'ctrl+w');
+    return desktop.exitCode !== null;
+  });
 
-  expect(await exit).toEqual([0, null]);
+  expect(desktop.exitCode).toBe(0);
 });
 
 test('a second launch says that the app is running, and exits', async () => {
@@ -111,5 +92,7 @@ test.each([
 ])('with %s, says why there is no window and keeps serving', async (variable, expectedMessage) => {
   await waitForOutput(startDesktop(variable).stderr, expectedMessage);
 
-  expect(await fetchPage()).toContain('<title>Music Instrument Theory</title>');
+  expect(await fetchText(namespace, DESKTOP_URL)).toContain(
+    '<title>Music Instrument Theory</title>',
+  );
 });

@@ -1,4 +1,4 @@
-import { expect as expectPage, type Browser, type Page } from '@playwright/test';
+import { expect as playwrightExpect, type Browser, type Page } from '@playwright/test';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -6,10 +6,9 @@ import { CYCLE_FRAME_COUNT } from '../../../src/audio/waveforms';
 import { getAudibleNotes, waitForSilence } from '../../e2e/audio-probe';
 import { getLitCellIndices } from '../../e2e/play-page';
 import { createVirtualNetwork, type VirtualNetwork } from '../network/virtual-network';
-import { startDesktopApp, STEP_TIMEOUT_MS, takeSampleLengths } from './desktop-app';
+import { clickControls, startDesktopApp, STEP_TIMEOUT_MS, takeSampleLengths } from './desktop-app';
+import { DESKTOP_START_TIMEOUT_MS } from './desktop-command';
 
-/** It includes the first build of the desktop app. */
-const SET_UP_TIMEOUT_MS = 15 * 60_000;
 /** Cell 2: E4, MIDI note 64, in C Major. */
 const E_KEY = 'KeyD';
 const MARIMBA = 12;
@@ -17,7 +16,7 @@ const FLUTE = 73;
 
 jest.setTimeout(5 * 60_000);
 
-const expectWithRetry = expectPage.configure({ timeout: STEP_TIMEOUT_MS });
+const expectWithRetry = playwrightExpect.configure({ timeout: STEP_TIMEOUT_MS });
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'desktop-jam-'));
 const browsers: Browser[] = [];
 let network: VirtualNetwork;
@@ -34,16 +33,12 @@ async function addDesktopApp() {
 }
 
 async function chooseSound(page: Page, program: number) {
-  await page.getByTestId('setup-button').click();
-  await page.getByTestId('instrument-button').click();
-  await page.getByTestId(`favorite-sound-${program}`).click();
-  await page.getByTestId('close-button').click();
+  await clickControls(page, 'setup-button', 'instrument-button', `favorite-sound-${program}`);
+  await clickControls(page, 'close-button');
 }
 
 async function chooseMode(page: Page, mode: 'host' | 'join') {
-  await page.getByTestId('connections-button').click();
-  await page.getByTestId(`connection-mode-${mode}`).click();
-  await page.getByTestId('permission-continue').click();
+  await clickControls(page, 'connections-button', `connection-mode-${mode}`, 'permission-continue');
 }
 
 /** The host's row appears only through mDNS. */
@@ -84,7 +79,7 @@ beforeAll(async () => {
   await chooseMode(host, 'host');
   await joinListedHost(firstGuest);
   await joinListedHost(secondGuest);
-}, SET_UP_TIMEOUT_MS);
+}, DESKTOP_START_TIMEOUT_MS);
 
 afterAll(async () => {
   await Promise.all(browsers.map((browser) => browser.close()));
@@ -129,10 +124,7 @@ test('the host’s chord lights the guests’ strips', async () => {
 });
 
 test('guests follow the host’s key and scale', async () => {
-  await host.getByTestId('close-button').click();
-  await host.getByTestId('setup-button').click();
-  await host.getByTestId('key-option-2').click();
-  await host.getByTestId('scale-option-dorian').click();
+  await clickControls(host, 'close-button', 'setup-button', 'key-option-2', 'scale-option-dorian');
 
   for (const guest of [firstGuest, secondGuest]) {
     await expectWithRetry(guest.getByTestId('setup-button')).toContainText('D Dorian');
@@ -140,8 +132,7 @@ test('guests follow the host’s key and scale', async () => {
 });
 
 test('guests return to Off and to their own key when the host leaves', async () => {
-  await host.getByTestId('setup-connections-button').click();
-  await host.getByTestId('connection-mode-off').click();
+  await clickControls(host, 'setup-connections-button', 'connection-mode-off');
 
   for (const guest of [firstGuest, secondGuest]) {
     await expectWithRetry(guest.getByTestId('connection-mode-off')).toBeChecked();

@@ -4,10 +4,11 @@ import path from 'node:path';
 import { DESKTOP_URL } from '../../../desktop/node/desktop-address';
 import { getBrowserLaunchOptions } from '../../../scripts/browser-launch-options';
 import { openPlay } from '../../e2e/play-page';
-import type { VirtualHost } from '../network/virtual-network';
+import type { NetworkNamespace } from '../network/network-namespace';
 import { waitForOutput } from '../network/wait-for-output';
+import { DESKTOP_COMMAND } from './desktop-command';
 
-/** Generous: three browsers and their audio threads share the machine. */
+/** Up to three browsers and their audio threads share the processor. */
 export const STEP_TIMEOUT_MS = 90_000;
 
 declare global {
@@ -17,7 +18,7 @@ declare global {
 }
 
 /** Playwright starts the browser itself, and controls it through pipes that cross the namespace. */
-function writeBrowserLauncher(host: VirtualHost, browserPath: string, directory: string) {
+function writeBrowserLauncher(host: NetworkNamespace, browserPath: string, directory: string) {
   const launcherPath = path.join(directory, `browser-${host.processId}`);
   const command = [...host.commandPrefix, browserPath].map((word) => `'${word}'`).join(' ');
   writeFileSync(launcherPath, `#!/bin/sh\nexec ${command} "$@"\n`, { mode: 0o755 });
@@ -42,9 +43,8 @@ export function takeSampleLengths(page: Page) {
 }
 
 /** Runs the desktop's Node process and a Chromium window on `host`, and skips the tour. */
-export async function startDesktopApp(host: VirtualHost, temporaryDirectory: string) {
-  const nodeArguments = ['--import=tsx', 'desktop/node/main.ts', '--no-window'];
-  const nodeProcess = host.startProcess(process.execPath, ...nodeArguments);
+export async function startDesktopApp(host: NetworkNamespace, temporaryDirectory: string) {
+  const nodeProcess = host.startProcess(...DESKTOP_COMMAND, '--no-window');
   nodeProcess.stderr.pipe(process.stderr);
   await waitForOutput(nodeProcess.stdout, /Desktop app:/);
 
@@ -63,4 +63,8 @@ export async function startDesktopApp(host: VirtualHost, temporaryDirectory: str
   await installSampleLog(page);
   await openPlay(page);
   return { browser, page };
+}
+
+export async function clickControls(page: Page, ...testIDs: string[]) {
+  for (const testID of testIDs) await page.getByTestId(testID).click();
 }
