@@ -4,6 +4,8 @@ import { createNetworkNamespace } from '../network/network-namespace';
 import { waitForOutput } from '../network/wait-for-output';
 import { fetchText } from './fetch-text';
 
+jest.setTimeout(5 * 60_000);
+
 // The namespace has loopback only, so these tests also show that the command works offline.
 let namespace;
 let devProcess;

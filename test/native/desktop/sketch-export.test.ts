@@ -21,6 +21,8 @@ let page: Page;
 
 /** The page's clock is virtual meanwhile, because the loop skips a step that a stall makes late. */
 async function recordOneKeyPerBar(keys: string) {
+  // The sheet needs the clock to finish closing.
+  await page.getByTestId('progressions-screen').waitFor({ state: 'detached' });
   await page.clock.pauseAt(Date.now() + TEST_TIMEOUT_MS);
   await clickControls(page, 'record-button', 'guide-loop-button');
   await page.clock.runFor(BAR_DURATION_MS / 4);
