@@ -28,5 +28,5 @@ function createScreenProject(platformName) {
 module.exports = {
   projects: [logicProject, createScreenProject('ios'), createScreenProject('android')],
   // The first screen test of a worker compiles React Native.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };

@@ -1,6 +1,3 @@
-import { createContext, use, useEffect } from 'react';
-import type { Subscribe } from '../base/emitter';
-
 /** A screen reader's counterpart of the arrow keys, for a control with an adjustable value. */
 export const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -18,13 +15,4 @@ export function createKeyDownProps(actionsByKey: Record<string, () => void>): Ke
       action();
     },
   };
-}
-
-/** The keyboard's Escape presses, or `null` on a device without a keyboard. */
-export const EscapeKeyContext = createContext<Subscribe<void> | null>(null);
-
-/** Calls `onEscape` wherever the focus is, unless a dialog or menu is open. */
-export function useEscapeKey(onEscape: () => void): void {
-  const subscribeToEscapeKey = use(EscapeKeyContext);
-  useEffect(() => subscribeToEscapeKey?.(onEscape), [subscribeToEscapeKey, onEscape]);
 }

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { ButtonRow, type ButtonAction } from './button-row';
 import { ModalFrame } from './modal-frame';
 import { Text } from './text';
+import { TextField, type TextFieldProps } from './text-field';
 import { colors, spacing } from './tokens';
 
 interface DialogProps {
@@ -11,8 +12,8 @@ interface DialogProps {
   actions: readonly ButtonAction[];
   /** Called for Escape and Android's back button. A touch outside does nothing, so it loses no typed text. */
   onRequestClose: () => void;
-  /** Shown between the message and the actions: a `TextField`, for example. */
-  children?: ReactNode;
+  /** A text field between the message and the actions, which takes the focus. */
+  field?: TextFieldProps;
 }
 
 /** A question that needs an answer. It is open while it is mounted. */
@@ -21,10 +22,24 @@ export function Dialog({
   message,
   actions,
   onRequestClose,
-  children,
+  field,
 }: DialogProps): ReactElement {
+  const fieldRef = useRef<TextInput>(null);
+  const [isShown, setShown] = useState(false);
+
+  // No sooner: a browser's modal first records the focused element, to restore it on closing.
+  function focusField(): void {
+    setShown(true);
+    fieldRef.current?.focus();
+  }
+
   return (
-    <ModalFrame accessibilityLabel={title} onRequestClose={onRequestClose} position="center">
+    <ModalFrame
+      accessibilityLabel={title}
+      onShow={focusField}
+      onRequestClose={onRequestClose}
+      position="center"
+    >
       <View style={styles.content}>
         <View style={styles.texts}>
           <Text role="heading" variant="heading">
@@ -32,7 +47,15 @@ export function Dialog({
           </Text>
           {message ? <Text color={colors.secondaryText}>{message}</Text> : null}
         </View>
-        {children}
+        {field && (
+          <TextField
+            ref={fieldRef}
+            autoFocus={isShown}
+            returnKeyType="done"
+            submitBehavior="submit"
+            {...field}
+          />
+        )}
         <ButtonRow actions={actions} style={styles.actions} />
       </View>
     </ModalFrame>

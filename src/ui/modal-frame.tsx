@@ -8,37 +8,31 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatSpokenText } from '../theory/note-names';
+import { FADE_IN } from './entrance-animations';
 import { colors, LARGE_FONT_SCALE, radii, spacing } from './tokens';
 
 interface ModalFrameProps {
   accessibilityLabel: string;
   isVisible?: boolean;
+  onShow?: () => void;
   /** Called for Escape, Android's back button and VoiceOver's escape gesture. */
   onRequestClose: () => void;
   onPressOutside?: () => void;
   position: 'center' | 'bottom';
-  testID?: string;
   children: ReactNode;
 }
-
-// Not an `entering` animation: in a browser that hides the view until a later frame, and a hidden
-// field cannot take the focus.
-const FADE_IN: CSSAnimationProperties = {
-  animationName: { from: { opacity: 0 } },
-  animationDuration: 140,
-};
 
 /** The scrim and card of `Dialog` and `Menu`. It holds the focus, and scrolls above the keyboard. */
 export function ModalFrame({
   accessibilityLabel,
   isVisible = true,
+  onShow,
   onRequestClose,
   onPressOutside,
   position,
-  testID,
   children,
 }: ModalFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -57,6 +51,7 @@ export function ModalFrame({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={formatSpokenText(accessibilityLabel)}
+      onShow={onShow}
       onRequestClose={onRequestClose}
     >
       <Animated.View style={[styles.scrim, FADE_IN]}>
@@ -67,7 +62,6 @@ export function ModalFrame({
             contentContainerStyle={[styles.content, styles[position], safeAreaPadding]}
           >
             <View
-              testID={testID}
               onAccessibilityEscape={onRequestClose}
               style={[styles.card, hasLargeText && styles.wideCard]}
             >

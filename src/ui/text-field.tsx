@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { REGULAR_FONT_FAMILY } from './font-families';
 import { MAX_FONT_SCALE, Text } from './text';
 import { colors, MIN_TOUCH_TARGET, radii, spacing } from './tokens';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  ref?: Ref<TextInput>;
   label: string;
   /** Leaves the label to screen readers, for a search field whose icon and placeholder name it. */
   isLabelHidden?: boolean;

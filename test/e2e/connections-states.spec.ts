@@ -53,6 +53,29 @@ test('the address form stays usable in the space above an on-screen keyboard', a
   await expect(page.getByTestId('jam-joined')).toContainText('Room 4 jam');
 });
 
+test('the address field has the focus as soon as its dialog is in the page', async ({ page }) => {
+  await simulatedApp.openScenario(page, 'join-hosts');
+
+  const focusedTestId = await page
+    .getByTestId('join-address')
+    .evaluate(async (row: HTMLElement) => {
+      row.click();
+      while (!document.querySelector('input')) await new Promise(requestAnimationFrame);
+      return document.activeElement?.getAttribute('data-testid');
+    });
+
+  expect(focusedTestId).toBe('join-address-field');
+});
+
+test('closing the address dialog returns the focus to its row', async ({ page }) => {
+  await simulatedApp.openScenario(page, 'join-hosts');
+  await page.getByTestId('join-address').click();
+
+  await page.getByTestId('join-address-field').press('Escape');
+
+  await expect(page.getByTestId('join-address')).toBeFocused();
+});
+
 test('acceptance check 9: the app plays and records after the permission is denied', async ({
   page,
 }) => {

@@ -102,6 +102,14 @@ test('a chord quality can be chosen with Tab and Enter, and the focus returns to
   await expect(page.getByTestId('quality-button-5')).toBeFocused();
 });
 
+test('a sheet opened from Play takes the focus', async ({ page }) => {
+  await openPlay(page);
+
+  await page.getByTestId('setup-button').press('Enter');
+
+  await expect(page.getByTestId('setup-screen')).toBeFocused();
+});
+
 test('typing in a field plays nothing', async ({ page }) => {
   await openPlay(page);
   await page.goto('/sounds');

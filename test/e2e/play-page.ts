@@ -5,11 +5,12 @@ export const LANDSCAPE_PHONE = { width: 844, height: 390 };
 export const PORTRAIT_PHONE = { width: 390, height: 844 };
 export const DESKTOP_WINDOW = { width: 1180, height: 820 };
 
-/** Opens a fresh install and skips its tour. */
+/** Opens a fresh install, skips its tour, and waits until the audio output runs. */
 export async function openPlay(page: Page) {
   await installAudioProbe(page);
   await page.goto('/');
   await page.getByTestId('tour-skip').click();
+  await page.waitForFunction(() => window.audioProbe.analyser);
 }
 
 export function getLitCellIndices(page: Page) {

@@ -62,7 +62,7 @@ test('acceptance check 4: pad I in first inversion sounds and lights E4, G4 and 
   await pressFinger('chord-pad-1');
 
   await expect.poll(() => getAudibleNotes(page, 74)).toEqual([64, 67, 72]);
-  expect(await getLitCellIndices(page)).toEqual([2, 4, 7]);
+  await expect.poll(() => getLitCellIndices(page)).toEqual([2, 4, 7]);
 });
 
 test('acceptance check 5: Arp Up at 1/8 and 120 BPM ascends every 250 ms, and stops on release', async ({
@@ -74,7 +74,7 @@ test('acceptance check 5: Arp Up at 1/8 and 120 BPM ascends every 250 ms, and st
   await clearSourceLog(page);
 
   const finger = await pressFinger('chord-pad-1');
-  await page.waitForTimeout(2000);
+  await page.getByTestId('monitor-note').nth(7).waitFor({ state: 'attached' });
   await finger.lift();
 
   await waitForSilence(page);
@@ -96,7 +96,7 @@ test('acceptance check 12: changing the key stops a held note', async ({ page })
 
   await expect(page.getByTestId('strip-cell-0')).toHaveAccessibleName('D, degree 1');
   await waitForSilence(page);
-  expect(await getLitCellIndices(page)).toEqual([]);
+  await expect.poll(() => getLitCellIndices(page)).toEqual([]);
 });
 
 test('ten fingers work at once across the strip, a pad and a button', async ({ page }) => {
@@ -119,7 +119,7 @@ test('when the system cancels nine fingers, everything ends', async ({ page }) =
   await cancelAllTouches();
 
   await waitForSilence(page);
-  expect(await getLitCellIndices(page)).toEqual([]);
+  await expect.poll(() => getLitCellIndices(page)).toEqual([]);
 });
 
 test('a live note starts at the current audio time, before anything is rendered', async ({

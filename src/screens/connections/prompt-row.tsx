@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
 import { Dialog } from '../../ui/dialog';
 import { ListRow, type ListRowProps } from '../../ui/list-row';
-import { TextField } from '../../ui/text-field';
 
 export type PromptResult = { isValid: true } | { isValid: false; message: string };
 
@@ -67,22 +66,18 @@ export function PromptRow({
               onPress: submitText,
             },
           ]}
-        >
-          <TextField
-            testID={`${rowProps.testID}-field`}
-            label={prompt.fieldLabel}
-            value={text}
-            error={error}
-            autoFocus
-            autoComplete="off"
-            autoCorrect={false}
-            returnKeyType="done"
-            submitBehavior="submit"
-            onChangeText={changeText}
-            onSubmitEditing={submitText}
-            {...inputProps}
-          />
-        </Dialog>
+          field={{
+            testID: `${rowProps.testID}-field`,
+            label: prompt.fieldLabel,
+            value: text,
+            error,
+            autoComplete: 'off',
+            autoCorrect: false,
+            onChangeText: changeText,
+            onSubmitEditing: submitText,
+            ...inputProps,
+          }}
+        />
       )}
     </>
   );

@@ -18,10 +18,10 @@ describe('the quality selector', () => {
       'Major, G',
       '7th, G7',
       'sus4, Gsus4',
-      'Minor, not in key',
-      'Maj7, not in key',
-      'm7, not in key',
-      'dim, not in key',
+      'Minor, outside the key',
+      'Maj7, outside the key',
+      'm7, outside the key',
+      'dim, outside the key',
     ]);
   });
 

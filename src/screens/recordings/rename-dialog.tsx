@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { RecordingSummary } from '../../recording/recording';
 import { Dialog } from '../../ui/dialog';
-import { TextField } from '../../ui/text-field';
 import { useServices } from '../services-context';
 
 interface RenameDialogProps {
@@ -14,6 +13,11 @@ export function RenameDialog({ recording, onClose }: RenameDialogProps): ReactEl
   const [name, setName] = useState(recording.name);
   const [error, setError] = useState<string | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function changeName(text: string): void {
+    setName(text);
+    setError(null);
+  }
 
   async function saveName(): Promise<void> {
     const errorMessage = await library.renameRecording(recording.id, name);
@@ -43,21 +47,14 @@ export function RenameDialog({ recording, onClose }: RenameDialogProps): ReactEl
         { label: 'Cancel', onPress: onClose },
         { label: 'Save', variant: 'primary', onPress: () => void saveName() },
       ]}
-    >
-      <TextField
-        label="Name"
-        value={name}
-        error={error}
-        autoFocus
-        selectTextOnFocus
-        returnKeyType="done"
-        submitBehavior="submit"
-        onChangeText={(text) => {
-          setName(text);
-          setError(null);
-        }}
-        onSubmitEditing={() => void saveName()}
-      />
-    </Dialog>
+      field={{
+        label: 'Name',
+        value: name,
+        error,
+        selectTextOnFocus: true,
+        onChangeText: changeName,
+        onSubmitEditing: () => void saveName(),
+      }}
+    />
   );
 }

@@ -16,7 +16,7 @@ import { expandRect } from '../layout/rect';
 import { LAYERS } from '../surface/pointer-tracker';
 import { SurfaceButton } from '../surface/surface-button';
 import { SurfacePanel } from '../surface/surface-panel';
-import { SurfaceText } from '../surface/surface-text';
+import { MAX_SURFACE_FONT_SCALE, SurfaceText } from '../surface/surface-text';
 
 interface QualitySelectorProps {
   /** The pad's current chord. */
@@ -47,7 +47,7 @@ export function QualitySelector({ chord, layout, onClose }: QualitySelectorProps
       {options.map(({ quality, isInKey }, index) => {
         const { label } = CHORD_QUALITIES[quality];
         const { symbol } = buildChord({ ...chord.specification, quality });
-        const detail = isInKey ? symbol : 'not in key';
+        const detail = isInKey ? symbol : 'outside the key';
         const isSelected = quality === chord.specification.quality;
         const restingColors = isInKey
           ? { background: palette.middle, label: colors.text, detail: colors.text }
@@ -70,7 +70,12 @@ export function QualitySelector({ chord, layout, onClose }: QualitySelectorProps
             style={[styles.option, { backgroundColor: optionColors.background }]}
           >
             <SurfaceText color={optionColors.label}>{label}</SurfaceText>
-            <SurfaceText variant="caption" color={optionColors.detail} style={styles.detail}>
+            <SurfaceText
+              variant="caption"
+              maxFontSizeMultiplier={isInKey ? MAX_SURFACE_FONT_SCALE : 1}
+              color={optionColors.detail}
+              style={styles.detail}
+            >
               {detail}
             </SurfaceText>
           </SurfaceButton>

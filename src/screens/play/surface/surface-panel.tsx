@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { useEscapeKey } from '../../../ui/control-keys';
+import { useEscapeKey } from '../../../ui/use-escape-key';
 import { colors, radii } from '../../../ui/tokens';
 import { containsPoint, getRectStyle, type Rect } from '../layout/rect';
 import { LAYERS } from './pointer-tracker';
