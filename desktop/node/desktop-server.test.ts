@@ -10,6 +10,7 @@ import { startDesktopServer } from './desktop-server';
 
 const parentDirectory = mkdtempSync(path.join(tmpdir(), 'desktop-server-'));
 const buildDirectory = path.join(parentDirectory, 'build');
+const HASHED_FILE_NAME = 'piano.18c643a3cbec91ff398fbf431adf8dd1.bin';
 let server;
 let port;
 
@@ -37,6 +38,7 @@ beforeAll(async () => {
   mkdirSync(buildDirectory);
   writeFileSync(path.join(buildDirectory, 'index.html'), 'app page');
   writeFileSync(path.join(buildDirectory, 'entry.js'), 'app code');
+  writeFileSync(path.join(buildDirectory, HASHED_FILE_NAME), 'samples');
   writeFileSync(path.join(parentDirectory, 'private'), 'outside');
   writeFileSync(path.join(parentDirectory, 'private.txt'), 'outside');
   ({ server } = await startServer(0));
@@ -65,6 +67,12 @@ test.each(['/', '/recordings', '/settings/midi-monitor'])(
 
 test('makes the browser revalidate the page, so that a new build shows', async () => {
   expect((await requestPath('/')).headers['cache-control']).toContain('max-age=0');
+});
+
+test('lets the browser keep a file whose name has a content hash', async () => {
+  const { headers } = await requestPath(`/${HASHED_FILE_NAME}`);
+
+  expect(headers['cache-control']).toContain('immutable');
 });
 
 test.each([

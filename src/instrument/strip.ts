@@ -4,8 +4,12 @@ import { getElement } from '../base/get-element';
 import { LOCAL_CHANNEL, type NoteIdentity } from '../midi/events';
 import { hasSettingChanged } from '../settings/settings-store';
 import { getStripCells, type StripCell } from '../theory/strip-cells';
+import { createRateLimiter } from '../timing/rate-limiter';
 import type { InputId, InstrumentContext } from './instrument-context';
 import { createLocalNote, sendNoteOff, sendNoteOn } from './local-notes';
+
+/** Ten fingers can land and lift without delay. Text that changes faster cannot be read. */
+const DESCRIPTION_RATE_LIMIT = { burstCount: 20, intervalMs: 100 };
 
 export interface StripPosition {
   cellIndex: number;
@@ -17,6 +21,8 @@ export interface StripState {
   cells: readonly StripCell[];
   /** Ascending. */
   heldCellIndices: readonly number[];
+  /** `heldCellIndices` for text and screen readers, within `DESCRIPTION_RATE_LIMIT`. */
+  describedCellIndices: readonly number[];
 }
 
 export interface Strip {
@@ -37,6 +43,10 @@ export function createStrip(context: InstrumentContext): Strip {
   const state = proxy<StripState>({
     cells: ref(getStripCells(settings.getSettings())),
     heldCellIndices: ref([]),
+    describedCellIndices: ref([]),
+  });
+  const publishDescribedCells = createRateLimiter(clock, DESCRIPTION_RATE_LIMIT, () => {
+    state.describedCellIndices = state.heldCellIndices;
   });
   const inputs = new Map<InputId, StripPosition & { velocity: number }>();
   const notesByCellIndex = new Map<number, NoteIdentity>();
@@ -75,6 +85,7 @@ export function createStrip(context: InstrumentContext): Strip {
     state.heldCellIndices = ref(
       [...notesByCellIndex.keys()].sort((first, second) => first - second),
     );
+    publishDescribedCells();
   }
 
   function setInputPosition(inputId: InputId, position: StripPosition, velocity: number): void {

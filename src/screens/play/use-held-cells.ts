@@ -5,7 +5,7 @@ import { useServices } from '../services-context';
 import { useProxySelector } from '../use-proxy-selector';
 import { useDeferredSelector } from './use-deferred-selector';
 
-const selectHeldCellIndices = (state: StripState): readonly number[] => state.heldCellIndices;
+const selectHeldCellIndices = (state: StripState): readonly number[] => state.describedCellIndices;
 
 /** Returns the strip's held cells, from low to high. */
 export function useHeldCells(): StripCell[] {

@@ -139,7 +139,7 @@ function CellControl({
   ...controlProps
 }: SurfaceControlProps & { cellIndex: number }): ReactElement {
   const selectIsHeld = useCallback(
-    (state: StripState) => state.heldCellIndices.includes(cellIndex),
+    (state: StripState) => state.describedCellIndices.includes(cellIndex),
     [cellIndex],
   );
   const isHeld = useDeferredSelector(useServices().instrument.strip.state, selectIsHeld);
