@@ -4,12 +4,12 @@ import { getElement } from '../base/get-element';
 import { LOCAL_CHANNEL, type NoteIdentity } from '../midi/events';
 import { hasSettingChanged } from '../settings/settings-store';
 import { getStripCells, type StripCell } from '../theory/strip-cells';
-import { createRateLimiter } from '../timing/rate-limiter';
+import { createThrottle } from '../timing/throttle';
 import type { InputId, InstrumentContext } from './instrument-context';
 import { createLocalNote, sendNoteOff, sendNoteOn } from './local-notes';
 
 /** Ten fingers can land and lift without delay. Text that changes faster cannot be read. */
-const DESCRIPTION_RATE_LIMIT = { burstCount: 20, intervalMs: 100 };
+const DESCRIPTION_THROTTLE = { burstCount: 20, intervalMs: 100 };
 
 export interface StripPosition {
   cellIndex: number;
@@ -21,7 +21,7 @@ export interface StripState {
   cells: readonly StripCell[];
   /** Ascending. */
   heldCellIndices: readonly number[];
-  /** `heldCellIndices` for text and screen readers, within `DESCRIPTION_RATE_LIMIT`. */
+  /** `heldCellIndices` for text and screen readers, delayed by `DESCRIPTION_THROTTLE`. */
   describedCellIndices: readonly number[];
 }
 
@@ -45,7 +45,7 @@ export function createStrip(context: InstrumentContext): Strip {
     heldCellIndices: ref([]),
     describedCellIndices: ref([]),
   });
-  const publishDescribedCells = createRateLimiter(clock, DESCRIPTION_RATE_LIMIT, () => {
+  const publishDescribedCells = createThrottle(clock, DESCRIPTION_THROTTLE, () => {
     state.describedCellIndices = state.heldCellIndices;
   });
   const inputs = new Map<InputId, StripPosition & { velocity: number }>();

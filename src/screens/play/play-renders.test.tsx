@@ -1,17 +1,8 @@
-import { screen } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
+import { findRenderedElements } from '../../../test/screens/find-rendered-elements';
 import { LANDSCAPE_PHONE, TABLET } from '../../../test/screens/render-app';
 import { renderPlay } from '../../../test/screens/render-play';
 import { getViewPoint } from '../../../test/screens/touches';
-
-const getElements = () => screen.UNSAFE_root.findAll(() => true);
-
-/** A component that renders gives each element that it returns a new props object. */
-async function findRenderedElements(performAction: () => Promise<unknown>) {
-  const previousProps = new Map(getElements().map((element) => [element, element.props]));
-  await performAction();
-  return getElements().filter((element) => previousProps.get(element) !== element.props);
-}
 
 /** Returns the sorted testIDs of the controls or panels that hold `elements`. */
 function getOwnerIds(elements: ReactTestInstance[]) {
@@ -56,4 +47,13 @@ test('on a tablet, a slide to the next cell renders the two cells and the panel'
     'strip-cell-3',
     'theory-panel',
   ]);
+});
+
+test('a sustained fast slide renders nothing between the throttle’s intervals', async () => {
+  const finger = await holdCellWhileRecording(LANDSCAPE_PHONE);
+  for (let index = 0; index < 30; index += 1) await finger.moveTo(`strip-cell-${index % 2}`);
+
+  const elements = await findRenderedElements(() => finger.moveTo('strip-cell-3'));
+
+  expect(elements).toHaveLength(0);
 });

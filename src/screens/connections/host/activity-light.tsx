@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { FADE_DURATION_MS } from '../../../ui/tokens';
+import { FADE_DURATION_MS, LIT_OPACITY } from '../../../ui/tokens';
 import { useServices } from '../../services-context';
 import { BADGE_SIZE } from '../icon-badge';
 
@@ -22,7 +22,9 @@ export function ActivityLight({ channel, color }: ActivityLightProps): ReactElem
     () =>
       subscribeToActivity((activity) => {
         if (activity.channel !== channel) return;
-        opacity.set(activity.noteCount > 0 ? 1 : withTiming(0, { duration: FADE_DURATION_MS }));
+        opacity.set(
+          activity.noteCount > 0 ? LIT_OPACITY : withTiming(0, { duration: FADE_DURATION_MS }),
+        );
       }),
     [subscribeToActivity, channel, opacity],
   );

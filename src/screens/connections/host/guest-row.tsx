@@ -9,13 +9,14 @@ import { IconButton } from '../../../ui/icon-button';
 import { Text } from '../../../ui/text';
 import { colors, LARGE_FONT_SCALE, spacing } from '../../../ui/tokens';
 import { useServices } from '../../services-context';
+import { useProxySelector } from '../../use-proxy-selector';
 import { LatencyLabel } from '../latency-label';
 import { getAvatarColor, PlayerAvatar } from '../player-avatar';
 import { ActivityLight } from './activity-light';
 
 export function GuestRow({ guest }: { guest: GuestSummary }): ReactElement {
   const { host } = useServices().connections;
-  const { channel, name, instrumentPreset, latencyMs, isMuted, isReachable } = guest;
+  const { channel, name, instrumentPreset, isMuted, isReachable } = guest;
   const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
 
   return (
@@ -32,7 +33,7 @@ export function GuestRow({ guest }: { guest: GuestSummary }): ReactElement {
           <Text variant="caption" color={isReachable ? colors.secondaryText : colors.warning}>
             {isReachable ? getProgramName(instrumentPreset) : 'Reconnecting…'}
           </Text>
-          {isReachable && <LatencyLabel latencyMs={latencyMs} />}
+          {isReachable && <GuestLatency channel={channel} />}
         </View>
       </View>
       <IconButton
@@ -53,6 +54,15 @@ export function GuestRow({ guest }: { guest: GuestSummary }): ReactElement {
       />
     </View>
   );
+}
+
+/** The only reader of `latencyMs`: rendering every row each second would delay the guests' notes. */
+function GuestLatency({ channel }: { channel: number }): ReactElement {
+  const latencyMs = useProxySelector(
+    useServices().connections.host.state,
+    ({ guests }) => guests.find((guest) => guest.channel === channel)?.latencyMs ?? null,
+  );
+  return <LatencyLabel latencyMs={latencyMs} />;
 }
 
 const styles = StyleSheet.create({

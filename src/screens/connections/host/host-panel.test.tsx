@@ -4,6 +4,7 @@ import {
   getIndicatorLabel,
   renderConnections,
 } from '../../../../test/connections/render-connections';
+import { findRenderedElements } from '../../../../test/screens/find-rendered-elements';
 
 async function renderJam() {
   const app = await renderConnections();
@@ -24,6 +25,17 @@ test('lists a guest’s name, instrument and latency', async () => {
   await app.advanceByMs(1500);
 
   expect(screen.getByTestId('guest-row')).toHaveTextContent(/Blue Fox.*Nylon Guitar.*1\sms/);
+});
+
+test('a new latency does not render the rest of the guest’s row', async () => {
+  const app = await renderJam();
+  app.memoryNetwork.setLinkModel(() => [20]);
+
+  const elements = await findRenderedElements(() => app.advanceByMs(3000));
+
+  expect(elements.map(({ type }) => type).filter((type) => typeof type === 'string')).toEqual([
+    'Text',
+  ]);
 });
 
 test('Play’s button counts the guests', async () => {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { clampNumber } from '../../../base/clamp-number';
@@ -15,6 +15,7 @@ import type { Rect } from '../layout/rect';
 import { LAYERS } from '../surface/pointer-tracker';
 import { SurfaceControl } from '../surface/surface-control';
 import { SurfaceText } from '../surface/surface-text';
+import { useDeferredSelector } from '../use-deferred-selector';
 import { useReleaseFade } from '../use-release-fade';
 
 interface ChordPadViewProps {
@@ -33,10 +34,11 @@ export const ChordPadView = memo(function ChordPadView({
   const services = useServices();
   const { chordPads, soundingChord, guide } = services.instrument;
   const { degree } = chord.specification;
-  const isSounding = useProxySelector(
-    soundingChord.state,
-    (state) => state.chord?.specification.degree === degree,
+  const selectIsSounding = useCallback(
+    (state: { chord: Chord | null }) => state.chord?.specification.degree === degree,
+    [degree],
   );
+  const isSounding = useDeferredSelector(soundingChord.state, selectIsSounding);
   const isLatched = useProxySelector(chordPads.state, (state) => state.latchedDegree === degree);
   const isNext = useProxySelector(
     guide.state,

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { subscribe } from 'valtio/vanilla';
-import { colors, type DegreePalette } from '../../../ui/tokens';
+import { colors, LIT_OPACITY, type DegreePalette } from '../../../ui/tokens';
 import { useServices } from '../../services-context';
 import { useFadeDurationMs } from '../use-release-fade';
 import { getModulationOffsetY } from './strip-geometry';
@@ -35,7 +35,7 @@ export function HeldHighlight({
   const isHeld = useSharedValue(false);
   const levelOffsetY = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: isHeld.get() ? 1 : withTiming(0, { duration: fadeDurationMs }),
+    opacity: isHeld.get() ? LIT_OPACITY : withTiming(0, { duration: fadeDurationMs }),
   }));
   const levelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: levelOffsetY.get() }] }));
 

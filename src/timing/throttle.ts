@@ -1,6 +1,6 @@
 import type { Clock } from './clock';
 
-interface RateLimit {
+interface ThrottleOptions {
   /** The token bucket's size: how many calls in a row run at once. */
   burstCount: number;
   /** The time in which one token returns. */
@@ -11,9 +11,9 @@ interface RateLimit {
  * Returns a function that runs `callback` at once while a token is left. Calls made without one are
  * merged into a single run when the next token returns.
  */
-export function createRateLimiter(
+export function createThrottle(
   clock: Clock,
-  { burstCount, intervalMs }: RateLimit,
+  { burstCount, intervalMs }: ThrottleOptions,
   callback: () => void,
 ): () => void {
   let tokenCount = burstCount;

@@ -1,10 +1,10 @@
 import { createFakeClock } from '../../test/fakes/fake-clock';
-import { createRateLimiter } from './rate-limiter';
+import { createThrottle } from './throttle';
 
 function getRunTimesMs(callTimesMs: number[]) {
   const clock = createFakeClock(0);
   const runTimesMs: number[] = [];
-  const requestRun = createRateLimiter(clock, { burstCount: 2, intervalMs: 100 }, () =>
+  const requestRun = createThrottle(clock, { burstCount: 2, intervalMs: 100 }, () =>
     runTimesMs.push(Math.round(clock.getTimeMs())),
   );
   for (const timeMs of callTimesMs) clock.startTimeout(requestRun, timeMs);
