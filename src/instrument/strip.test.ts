@@ -107,14 +107,14 @@ test('pressing a cell beyond the strip sends no event', () => {
   expect(log.events).toEqual([]);
 });
 
-test('describedCellIndices reaches the last cell of a fast slide within 100 ms', () => {
+test('throttledCellIndices reaches the last cell of a fast slide within 100 ms', () => {
   const { pressCell, strip, clock } = createInstrumentFixture();
   for (let index = 0; index < 30; index += 1) pressCell('a', index % 2);
   pressCell('a', 5);
 
   clock.advanceByMs(100);
 
-  expect(strip.state.describedCellIndices).toEqual([5]);
+  expect(strip.state.throttledCellIndices).toEqual([5]);
 });
 
 test('a note reaches the output before the screen state changes', () => {

@@ -9,7 +9,7 @@ import type { InputId, InstrumentContext } from './instrument-context';
 import { createLocalNote, sendNoteOff, sendNoteOn } from './local-notes';
 
 /** Ten fingers can land and lift without delay. Text that changes faster cannot be read. */
-const DESCRIPTION_THROTTLE = { burstCount: 20, intervalMs: 100 };
+const TEXT_THROTTLE = { burstCount: 20, intervalMs: 100 };
 
 export interface StripPosition {
   cellIndex: number;
@@ -21,8 +21,8 @@ export interface StripState {
   cells: readonly StripCell[];
   /** Ascending. */
   heldCellIndices: readonly number[];
-  /** `heldCellIndices` for text and screen readers, delayed by `DESCRIPTION_THROTTLE`. */
-  describedCellIndices: readonly number[];
+  /** `heldCellIndices` for text and screen readers, delayed by `TEXT_THROTTLE`. */
+  throttledCellIndices: readonly number[];
 }
 
 export interface Strip {
@@ -43,10 +43,10 @@ export function createStrip(context: InstrumentContext): Strip {
   const state = proxy<StripState>({
     cells: ref(getStripCells(settings.getSettings())),
     heldCellIndices: ref([]),
-    describedCellIndices: ref([]),
+    throttledCellIndices: ref([]),
   });
-  const publishDescribedCells = createThrottle(clock, DESCRIPTION_THROTTLE, () => {
-    state.describedCellIndices = state.heldCellIndices;
+  const publishThrottledCells = createThrottle(clock, TEXT_THROTTLE, () => {
+    state.throttledCellIndices = state.heldCellIndices;
   });
   const inputs = new Map<InputId, StripPosition & { velocity: number }>();
   const notesByCellIndex = new Map<number, NoteIdentity>();
@@ -85,7 +85,7 @@ export function createStrip(context: InstrumentContext): Strip {
     state.heldCellIndices = ref(
       [...notesByCellIndex.keys()].sort((first, second) => first - second),
     );
-    publishDescribedCells();
+    publishThrottledCells();
   }
 
   function setInputPosition(inputId: InputId, position: StripPosition, velocity: number): void {

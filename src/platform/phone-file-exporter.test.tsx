@@ -31,6 +31,18 @@ test('does not fail when a second tap arrives while Android opens the share shee
   await expect(shareFile(MIDI_FILE)).resolves.toBeUndefined();
 });
 
+test('keeps the file of a share sheet that is still open', async () => {
+  let closeShareSheet;
+  shareAsync.mockReturnValueOnce(new Promise((resolve) => (closeShareSheet = resolve)));
+  const firstShare = shareFile(MIDI_FILE);
+
+  await shareFile({ ...MIDI_FILE, fileName: 'Chorus.mid' });
+  closeShareSheet();
+  await firstShare;
+
+  expect(new File(Paths.cache, 'exports', MIDI_FILE.fileName).exists).toBe(true);
+});
+
 test('rejects when the share sheet cannot open', async () => {
   const error = new Error('Failed to share the file');
   shareAsync.mockRejectedValueOnce(Object.assign(error, { code: 'ERR_SHARING_FAILED' }));

@@ -155,6 +155,7 @@ describe('a full disk', () => {
 
     await Promise.all([app.library.retrySave(id), app.library.retrySave(id)]);
 
+    expect(app.library.state.unsavedRecordings).toEqual([]);
     expect((await app.relaunchApp()).library.state.recordings).toMatchObject([
       { name: 'Sketch 1', noteCount: 3 },
     ]);

@@ -50,6 +50,7 @@ export function Dialog({
         {field && (
           <TextField
             ref={fieldRef}
+            // For a field that is added to an open dialog.
             autoFocus={isShown}
             returnKeyType="done"
             submitBehavior="submit"

@@ -8,10 +8,10 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatSpokenText } from '../theory/note-names';
-import { FADE_IN } from './entrance-animations';
+import { ENTERING_CONTENT_STYLE } from './entering-content-style';
 import { colors, LARGE_FONT_SCALE, radii, spacing } from './tokens';
 
 interface ModalFrameProps {
@@ -24,6 +24,8 @@ interface ModalFrameProps {
   position: 'center' | 'bottom';
   children: ReactNode;
 }
+
+const FADE_IN = FadeIn.duration(140);
 
 /** The scrim and card of `Dialog` and `Menu`. It holds the focus, and scrolls above the keyboard. */
 export function ModalFrame({
@@ -54,7 +56,7 @@ export function ModalFrame({
       onShow={onShow}
       onRequestClose={onRequestClose}
     >
-      <Animated.View style={[styles.scrim, FADE_IN]}>
+      <Animated.View entering={FADE_IN} style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -63,7 +65,7 @@ export function ModalFrame({
           >
             <View
               onAccessibilityEscape={onRequestClose}
-              style={[styles.card, hasLargeText && styles.wideCard]}
+              style={[styles.card, ENTERING_CONTENT_STYLE, hasLargeText && styles.wideCard]}
             >
               {children}
             </View>

@@ -17,15 +17,14 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { Easing, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SHEET_ENTRANCE } from './entrance-animations';
+import { ENTERING_CONTENT_STYLE } from './entering-content-style';
 import { IconButton } from './icon-button';
-import { getSheetWidth, isShortWindow, isWideWindow } from './sheet-layout';
+import { getSheetWidth, isShortWindow, isWideWindow, SHEET_TRANSITION_MS } from './sheet-layout';
 import { returnToPlay, useSheetNavigation, type SheetNavigation } from './sheet-navigation';
 import { Text } from './text';
 import { spacing } from './tokens';
-import { useAccessibilitySetting } from './use-accessibility-setting';
 import { useEscapeKey } from './use-escape-key';
 
 interface SheetProps {
@@ -37,6 +36,10 @@ interface SheetProps {
   testID?: string;
   children: ReactNode;
 }
+
+// The content follows `SheetBackdrop` in. It rises rather than moving sideways: in a browser, a
+// slider reads its x position once, on mount.
+const CONTENT_ENTRANCE = FadeInDown.duration(SHEET_TRANSITION_MS).easing(Easing.ease);
 
 /** The frame of every screen but Play: full-screen, or a panel beside Play in a wide window. */
 export function Sheet(props: SheetProps): ReactElement | null {
@@ -60,8 +63,6 @@ function SheetFrame({
   const panelRef = useRef<View>(null);
   const isSidePanel = isWideWindow(windowSize);
   const headerPadding = isShortWindow(windowSize) ? spacing.medium : spacing.large;
-  const isMotionReduced = useAccessibilitySetting('reduceMotionChanged');
-  const hasEntrance = !isMotionReduced && !navigation.hasParentSheet && !navigation.isReturning;
 
   useEscapeKey(navigation.goBack);
   useEffect(() => {
@@ -72,11 +73,8 @@ function SheetFrame({
 
   return (
     <Animated.View
-      style={[
-        styles.sheet,
-        { width: getSheetWidth(windowSize, insets) },
-        hasEntrance && SHEET_ENTRANCE,
-      ]}
+      entering={navigation.hasParentSheet || navigation.isReturning ? undefined : CONTENT_ENTRANCE}
+      style={[styles.sheet, { width: getSheetWidth(windowSize, insets) }]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
@@ -88,6 +86,7 @@ function SheetFrame({
           onAccessibilityEscape={navigation.goBack}
           style={[
             styles.panel,
+            ENTERING_CONTENT_STYLE,
             {
               paddingTop: insets.top,
               paddingRight: insets.right,

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { renderApp } from '../../test/screens/render-app';
 
 async function showError() {
@@ -25,4 +25,13 @@ test('announces a notification in words', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     'B flat was not saved. Try again.',
   );
+});
+
+test('moves to the top while the on-screen keyboard is open', async () => {
+  const isVisible = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+
+  await showError();
+  isVisible.mockRestore();
+
+  expect(screen.getByTestId('toastAnimatedContainer')).toHaveStyle({ top: 0 });
 });

@@ -4,7 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import type { Subscribe } from '../base/emitter';
@@ -39,6 +39,7 @@ export function ToastHost({ subscribe }: { subscribe: Subscribe<Notification> })
   const hasSideSheet = isSheetOpen && isWideWindow(windowSize);
   const isStripVisible = !isSheetOpen || hasSideSheet;
   const margins = {
+    marginTop: insets.top,
     marginLeft: insets.left,
     marginRight: hasSideSheet ? getSheetWidth(windowSize, insets) : insets.right,
     marginBottom: insets.bottom + (isStripVisible ? STRIP_LABELS_HEIGHT : 0),
@@ -50,6 +51,7 @@ export function ToastHost({ subscribe }: { subscribe: Subscribe<Notification> })
         <Toast
           config={TOAST_CONFIG}
           position="bottom"
+          topOffset={spacing.large}
           bottomOffset={spacing.large}
           animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
           swipeable={false}
@@ -63,6 +65,8 @@ function showToast({ kind, message, detail }: Notification): void {
   const fullText = detail ? `${message} ${detail}` : message;
   Toast.show({
     type: kind,
+    // The library avoids the on-screen keyboard only on iOS.
+    position: Keyboard.isVisible() ? 'top' : 'bottom',
     text1: message,
     text2: detail,
     visibilityTime: MIN_VISIBILITY_MS + fullText.length * VISIBILITY_PER_CHARACTER_MS,

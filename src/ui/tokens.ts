@@ -85,5 +85,5 @@ export const LARGE_FONT_SCALE = 1.3;
 /** How long a light takes to go out after its note ends. */
 export const FADE_DURATION_MS = 180;
 
-/** Just under 1, because Chromium rebuilds its layers whenever an opacity reaches or leaves 1. */
+/** For a light driven by a shared value. Chromium rebuilds its layers when a script sets 1. */
 export const LIT_OPACITY = 0.999;

@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { getAudibleNotes, installAudioProbe } from './audio-probe';
 
 test("the page has the app's title", async ({ page }) => {
   await page.goto('/');
@@ -20,4 +21,15 @@ test('the page starts with no error', async ({ page }) => {
   await page.goto('/', { waitUntil: 'networkidle' });
 
   expect(errors).toEqual([]);
+});
+
+test('the first press sounds although the piano has not loaded', async ({ page }) => {
+  await installAudioProbe(page);
+  await page.route('**/piano.*.bin', () => {});
+  await page.goto('/');
+
+  await page.getByTestId('strip-cell-0').hover({ force: true });
+  await page.mouse.down();
+
+  await expect.poll(() => getAudibleNotes(page, 70)).toEqual([60]);
 });

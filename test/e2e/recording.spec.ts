@@ -68,6 +68,18 @@ test('a name given after a long press is there after a relaunch', async ({ page 
   await expect(page.getByTestId('recording-row')).toContainText("Étude ♭7 🎹 '); DROP TABLE");
 });
 
+test('Keep editing returns the focus to the name', async ({ page }) => {
+  await recordSketch(page, [0]);
+  await page.getByTestId('recording-menu-button').click();
+  await page.getByRole('menuitem', { name: 'Rename' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Chorus');
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
+});
+
 test('a swipe asks, plays nothing, and then deletes', async ({ page }) => {
   await recordSketch(page, [0]);
 

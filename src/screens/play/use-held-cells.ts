@@ -5,15 +5,15 @@ import { useServices } from '../services-context';
 import { useProxySelector } from '../use-proxy-selector';
 import { useDeferredSelector } from './use-deferred-selector';
 
-const selectHeldCellIndices = (state: StripState): readonly number[] => state.describedCellIndices;
+const selectCellIndices = (state: StripState): readonly number[] => state.throttledCellIndices;
 
 /** Returns the strip's held cells, from low to high. */
 export function useHeldCells(): StripCell[] {
   const { state } = useServices().instrument.strip;
   const cells = useProxySelector(state, (strip) => strip.cells);
-  const heldCellIndices = useDeferredSelector(state, selectHeldCellIndices);
+  const cellIndices = useDeferredSelector(state, selectCellIndices);
   return useMemo(
-    () => cells.filter((_, index) => heldCellIndices.includes(index)),
-    [cells, heldCellIndices],
+    () => cells.filter((_, index) => cellIndices.includes(index)),
+    [cells, cellIndices],
   );
 }

@@ -101,11 +101,11 @@ describe('between two desktops', () => {
 
   test.each(['Renamed', JAM.name])('finds "%s" after an immediate restart', async (name) => {
     const stopAdvertising = advertiseJam();
-    await waitUntil(async () => (await listUdpSockets()) !== '');
 
     stopAdvertising();
     advertiseJam(desktop.network, name);
 
+    await waitUntil(async () => (await listUdpSockets()) !== '');
     // The withdrawn advertisement still probes and announces before it sends its goodbye.
     await sleep(ADVERTISER_START_DURATION_MS);
     const browser = await browseJamsFromPeer();

@@ -37,6 +37,7 @@ export async function startPeer(host: VirtualHost, ipVersion: 4 | 6 = 4) {
     sendInvitation(address: string) {
       child.stdin.write(`${JSON.stringify({ address, port: 5004 })}\n`);
     },
+    getMessages,
     /** Resolves with every MIDI message so far, once there are at least `count`. */
     async waitForMessages(count: number) {
       await waitUntil(() => getMessages().length >= count);

@@ -6,7 +6,7 @@ import type { PadsLayout } from '../layout/pads-layout';
 import { containsPoint, expandRect, type Point } from '../layout/rect';
 import type { PointerGesture, PointerStart } from '../surface/pointer-tracker';
 
-/** A press in the gap plays the nearer pad. A slide has to enter a pad, so it cannot flutter. */
+/** A press in the gap plays the nearer pad. A slide has to enter a pad, so it cannot oscillate. */
 const PRESS_SLOP = spacing.small / 2;
 
 export function startPadGesture(

@@ -23,7 +23,7 @@ function getSecondaryFontSize(fontSize: number): number {
   return Math.min(12, fontSize);
 }
 
-/** Stands above `CellFooter`. They are apart because only this is part of the cell's name. */
+/** Rendered above `CellFooter`, separately, because only this is part of the cell's name. */
 export const CellLabel = memo(function CellLabel({
   label,
   secondaryLabel,

@@ -139,7 +139,7 @@ function CellControl({
   ...controlProps
 }: SurfaceControlProps & { cellIndex: number }): ReactElement {
   const selectIsHeld = useCallback(
-    (state: StripState) => state.describedCellIndices.includes(cellIndex),
+    (state: StripState) => state.throttledCellIndices.includes(cellIndex),
     [cellIndex],
   );
   const isHeld = useDeferredSelector(useServices().instrument.strip.state, selectIsHeld);

@@ -1,7 +1,7 @@
 import { clampNumber } from '../../../base/clamp-number';
 import { MAX_MIDI_VALUE } from '../../../midi/events';
 
-/** A finger changes cell only this far past the border, so one resting on it does not flutter. */
+/** A finger changes cell only this far past the border, so one resting on it does not oscillate. */
 const HYSTERESIS = 4;
 /** The share of the height, at the top and at the bottom, that reads as 127 and 0. */
 const DEAD_ZONE_RATIO = 0.05;

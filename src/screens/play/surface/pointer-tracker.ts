@@ -13,10 +13,10 @@ export interface PointerStart extends Point {
   pressure: number | null;
 }
 
-/** `cancelled`: the system took the pointer away. `abandoned`: the app stopped following it. */
+/** `cancelled`: the system cancelled the pointer. `abandoned`: the app stopped tracking it. */
 type GestureEndReason = 'lifted' | 'cancelled' | 'abandoned';
 
-/** Follows one pointer from the region where it went down, wherever it then moves. */
+/** Tracks one pointer from the region where it went down, wherever it then moves. */
 export interface PointerGesture {
   onMove?: (point: Point) => void;
   onEnd?: (reason: GestureEndReason) => void;
@@ -37,7 +37,7 @@ export interface PointerTracker {
   cancelPointer: (pointerId: number) => void;
   /** Cancels each tracked pointer that is not in `activePointerIds`, whose end was lost. */
   cancelMissingPointers: (activePointerIds: readonly number[]) => void;
-  /** Stops following every pointer that is down. */
+  /** Stops tracking every pointer that is down. */
   abandonPointers: () => void;
   /** New pointers at or to the right of `x` belong to a sheet and are ignored. */
   setCoveredX: (x: number) => void;
