@@ -1,10 +1,10 @@
 import { memo, useRef, type ReactElement } from 'react';
 import { Pressable, StyleSheet, type View } from 'react-native';
-import { useSnapshot } from 'valtio';
 import type { RecordingSummary } from '../../recording/recording';
 import { Card } from '../../ui/card';
 import { colors, spacing } from '../../ui/tokens';
 import { useServices } from '../services-context';
+import { useProxySelector } from '../use-proxy-selector';
 import { PianoRoll } from './piano-roll';
 import { PlayerPanel } from './player-panel';
 import { RecordingHeader } from './recording-header';
@@ -28,8 +28,9 @@ export const RecordingCard = memo(function RecordingCard({
   scrollIntoView,
 }: RecordingCardProps): ReactElement {
   const { library, player } = useServices().recordings;
-  const playerState = useSnapshot(player.state);
-  const playerStatus = playerState.recordingId === recording.id ? playerState.status : 'closed';
+  const playerStatus = useProxySelector(player.state, ({ recordingId, status }) =>
+    recordingId === recording.id ? status : 'closed',
+  );
   const isOpen = playerStatus === 'playing' || playerStatus === 'paused';
   const isSwipingRef = useRef(false);
 

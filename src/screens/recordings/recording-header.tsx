@@ -4,7 +4,6 @@ import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSnapshot } from 'valtio';
 import type { PlayerState } from '../../recording/playback/player-state';
 import type { RecordingSummary } from '../../recording/recording';
 import { IconButton } from '../../ui/icon-button';
@@ -12,6 +11,7 @@ import { getSheetWidth } from '../../ui/sheet-layout';
 import { Text } from '../../ui/text';
 import { colors, LARGE_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '../../ui/tokens';
 import { useServices } from '../services-context';
+import { useProxySelector } from '../use-proxy-selector';
 import { formatLength, formatNoteCount, formatRecordingDate } from './format-recording';
 
 interface RecordingHeaderProps {
@@ -34,7 +34,10 @@ export function RecordingHeader({
 }: RecordingHeaderProps): ReactElement {
   const { platform, recordings } = useServices();
   const { exporter } = recordings;
-  const isExporting = useSnapshot(exporter.state).recordingId === recording.id;
+  const isExporting = useProxySelector(
+    exporter.state,
+    (state) => state.recordingId === recording.id,
+  );
   const windowSize = useWindowDimensions();
   const { name, createdAtEpochMs, durationMs, noteCount } = recording;
   const date = formatRecordingDate(createdAtEpochMs, platform.clock.getEpochMs());

@@ -1,8 +1,9 @@
 import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSnapshot } from 'valtio';
+import type { LibraryState } from '../../recording/recording-library';
 import { ListRow } from '../../ui/list-row';
 import { Sheet, useSheetContentStyle } from '../../ui/sheet';
 import { colors, spacing } from '../../ui/tokens';
@@ -12,9 +13,21 @@ import { RecordingCard } from './recording-card';
 import { RecordingPrompts, type RecordingPrompt } from './recording-prompts';
 import { useScrollIntoView } from './use-scroll-into-view';
 
+/** Deferred, because a loaded list renders a screenful of cards, which must not block a note. */
+function useDeferredLibraryState(): LibraryState {
+  const { state } = useServices().recordings.library;
+  const { status, recordings, unsavedRecordings } = useSnapshot(state);
+  return useDeferredValue(
+    useMemo(
+      () => ({ status, recordings, unsavedRecordings }),
+      [status, recordings, unsavedRecordings],
+    ),
+  );
+}
+
 export function RecordingsScreen(): ReactElement {
   const { library, player, recentPerformance } = useServices().recordings;
-  const { status, recordings, unsavedRecordings } = useSnapshot(library.state);
+  const { status, recordings, unsavedRecordings } = useDeferredLibraryState();
   const { hasNotes } = useSnapshot(recentPerformance.state);
   const [prompt, setPrompt] = useState<RecordingPrompt | null>(null);
   const contentStyle = useSheetContentStyle();
