@@ -1,5 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clampNumber } from '../base/clamp-number';
 import { ADJUST_ACTIONS, createKeyDownProps } from './control-keys';
@@ -35,6 +35,8 @@ export function Slider({
   isDisabled = false,
   testID,
 }: SliderProps): ReactElement {
+  const containerRef = useRef<View>(null);
+
   function setValue(newValue: number): void {
     if (!isDisabled) onChange(clampNumber(Math.round(newValue), minimum, maximum));
   }
@@ -43,6 +45,7 @@ export function Slider({
 
   return (
     <View
+      ref={containerRef}
       testID={testID}
       accessible
       // iOS gives `role="slider"` no trait, while a browser turns this role into `slider`.
@@ -58,6 +61,8 @@ export function Slider({
       onAccessibilityAction={({ nativeEvent }) =>
         nativeEvent.actionName === 'increment' ? incrementValue() : decrementValue()
       }
+      // Before the gesture starts: react-native-web cancels one whose ancestor loses the focus.
+      onPointerDown={() => containerRef.current?.focus()}
       style={[styles.container, isDisabled && styles.disabled]}
       {...createKeyDownProps({
         ArrowRight: incrementValue,

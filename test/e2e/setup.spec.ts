@@ -35,6 +35,16 @@ test('a click in the middle of the tempo slider sets the middle tempo', async ({
   await expect(page.getByTestId('tempo-value')).toHaveText('140');
 });
 
+test.describe('with a touchscreen', () => {
+  test.use({ hasTouch: true });
+
+  test('a tap in the middle of the tempo slider sets the middle tempo', async ({ page }) => {
+    await page.getByTestId('tempo-slider').tap();
+
+    await expect(page.getByTestId('tempo-value')).toHaveText('140');
+  });
+});
+
 test('the tempo slider follows the window after a resize', async ({ page }) => {
   await page.setViewportSize({ width: 1000, height: 820 });
 
