@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { CYCLE_FRAME_COUNT } from '../../../src/audio/waveforms';
+import { LIT_OPACITY } from '../../../src/ui/tokens';
 import { getAudibleNotes, waitForSilence } from '../../e2e/audio-probe';
 import { getLitCellIndices } from '../../e2e/play-page';
 import { createVirtualNetwork, type VirtualNetwork } from '../network/virtual-network';
@@ -109,7 +110,7 @@ test('acceptance check 10: the note arrives on that guest’s channel', async ()
   const lights = host.getByTestId('activity-light');
 
   await secondGuest.keyboard.down(E_KEY);
-  await expectWithRetry(lights.nth(1)).toHaveCSS('opacity', '1');
+  await expectWithRetry(lights.nth(1)).toHaveCSS('opacity', String(LIT_OPACITY));
   await expectWithRetry(lights.nth(0)).toHaveCSS('opacity', '0');
   await secondGuest.keyboard.up(E_KEY);
 });
