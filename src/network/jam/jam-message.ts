@@ -3,7 +3,7 @@ import { createIntegerSchema } from '../../base/integer-schema';
 import { MAX_MIDI_VALUE, PARTS } from '../../midi/events';
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../settings/settings-schema';
 import { chordSpecificationSchema } from '../../theory/chord-schema';
-import { SCALE_IDS } from '../../theory/scales';
+import { tonalitySchema } from '../../theory/tonality-schema';
 import {
   MAX_ACTIVE_NOTE_COUNT,
   MAX_GUEST_COUNT,
@@ -49,8 +49,7 @@ const guestStateSchema = v.object({
 });
 
 const sharedStateSchema = v.object({
-  key: createIntegerSchema(0, 11),
-  scale: v.picklist(SCALE_IDS),
+  ...tonalitySchema.entries,
   tempo: createIntegerSchema(MIN_TEMPO_BPM, MAX_TEMPO_BPM),
   timeline: v.object({
     originMs: timeSchema,
